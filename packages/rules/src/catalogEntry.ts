@@ -1,0 +1,53 @@
+import { nameKey, type Book, type CatalogOrder, type Copy } from '@bookcubby/records';
+import { fold } from './fold';
+import { toIsbn10 } from './isbn';
+import { authorKey, compareKeys, titleKey } from './sortKeys';
+
+/** A book with its copies, and all that search and sort need worked out ahead of time. */
+export interface CatalogEntry {
+  book: Book;
+  copies: readonly Copy[];
+  available: number;
+  /** Available and Out: the copies that the classroom counts on, and that take shelf room. */
+  circulating: number;
+  foldedText: string;
+  /** The ISBN in both its lengths. */
+  isbns: string;
+  tagKeys: readonly string[];
+  titleKey: string;
+  authorKey: string;
+}
+
+export function toCatalogEntry(book: Book, copies: readonly Copy[]): CatalogEntry {
+  let available = 0;
+  let out = 0;
+  for (const { status } of copies) {
+    if (status === 'Available') available++;
+    if (status === 'Out') out++;
+  }
+  return {
+    book,
+    copies: copies.length > 1 ? [...copies].sort((a, b) => a.copyNumber - b.copyNumber) : copies,
+    available,
+    circulating: available + out,
+    foldedText: fold(`${book.title}\n${book.authors.join('\n')}\n${book.tags.join('\n')}`),
+    isbns: book.isbn13 ? `${book.isbn13} ${toIsbn10(book.isbn13) ?? ''}` : '',
+    tagKeys: book.tags.map(nameKey),
+    titleKey: titleKey(book.title),
+    authorKey: authorKey(book.authors),
+  };
+}
+
+type Comparison = (a: CatalogEntry, b: CatalogEntry) => number;
+
+const byTitle: Comparison = (a, b) =>
+  compareKeys(a.titleKey, b.titleKey) ||
+  compareKeys(a.authorKey, b.authorKey) ||
+  compareKeys(a.book.id, b.book.id);
+
+/** No two books tie in any order, so a book's place can be found by bisection. */
+export const CATALOG_ORDERS: Record<CatalogOrder, Comparison> = {
+  title: byTitle,
+  author: (a, b) => compareKeys(a.authorKey, b.authorKey) || byTitle(a, b),
+  added: (a, b) => compareKeys(b.book.createdAt, a.book.createdAt) || byTitle(a, b),
+};
