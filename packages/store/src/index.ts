@@ -1,1 +1,15 @@
+export { isStorageFull, Refusal, StorageFull } from './errors';
+export type { Done } from './Ledger';
+export type { Library, LoanDetails } from './library/Library';
+export { LibraryStore, type HistoryQuery, type StoreParts } from './LibraryStore';
+export { whyBookStays, type BookToSave } from './operations/books';
+export type { BulkEdit } from './operations/bulkEdit';
+export type { Checkout } from './operations/loans';
+export type { DeviceChoices } from './operations/preferences';
+export { whyStudentStays } from './operations/students';
+export type { TermField } from './operations/terms';
 export type * from './ports';
+export { referencesOf } from './references';
+export type { CoverChange, SavedBook } from './saveBookWithCover';
+export { SqliteTables } from './sqlite/SqliteTables';
+export * from './tables';

@@ -1,0 +1,9 @@
+import type { Copy } from '@bookcubby/records';
+import { entity } from '../entity';
+
+export const copies = entity<Copy>('copies', {
+  id: 'plain',
+  bookId: 'plain',
+  copyNumber: 'plain',
+  status: 'plain',
+});
