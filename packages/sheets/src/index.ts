@@ -1,0 +1,13 @@
+export { describeColumns, type ColumnDescription } from './books/describeColumns';
+export { BOOK_FIELDS, type BookField, type BookLayout } from './books/fields';
+export { guessBookLayout, likeliestBookSheet, withColumn, withHeader } from './books/layout';
+export { readBooks, type BookReading } from './books/readBooks';
+export { writeCatalogCsv } from './books/writeCatalogCsv';
+export { LEVEL_SCALES, type LevelScale } from './cells/level';
+export { ENCODINGS, encodingLabel } from './file/encodings';
+export { checkSheetSize } from './file/limits';
+export { readWorkbook } from './file/readWorkbook';
+export { readPastedNames } from './roster/readPastedNames';
+export { readRoster, type RosterReading } from './roster/readRoster';
+export type { RowNote, Sheet, Workbook } from './sheet';
+export { SheetError } from './SheetError';
