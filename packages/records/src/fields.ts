@@ -5,7 +5,11 @@ import { tidy, uniqueNames } from './text';
 const tooLong = (max: number): string => `Use ${max} characters or fewer`;
 
 export const id = z.uuid();
-export const instant = z.iso.datetime();
+/** Always UTC to the millisecond, so that string order is time order. */
+export const instant = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text).toISOString())
+  .pipe(z.iso.datetime());
 export const calendarDate = z.iso.date();
 
 export const line = (max: number): z.ZodString => z.string().overwrite(tidy).max(max, tooLong(max));

@@ -2,6 +2,9 @@ import { Mutex } from 'async-mutex';
 import type { Library } from './library/Library';
 import type { Files, IdSource } from './ports';
 
+/** Over ten times a usual cover. As base64 it still crosses to the native side in under 1 MB. */
+export const MOST_COVER_BYTES = 720_000;
+
 /**
  * Cover photos, a file each. They sit in a folder that the database names, so that a restore can
  * fill another folder and switch to it in the same commit as the rows.
@@ -19,9 +22,17 @@ export class CoverFiles {
     return [this.files.libraryDir, 'covers', ...names].join('/');
   }
 
-  /** Copies a photo in under a new name, which keeps image caches from showing the old one. */
+  /** No name is used twice, which keeps image caches from showing an old photo. */
+  newName(): string {
+    return `${this.newId()}.jpg`;
+  }
+
+  /** Copies a photo in, and gives its name. */
   async add(folder: string, photoPath: string): Promise<string> {
-    const name = `${this.newId()}.jpg`;
+    if ((await this.files.size(photoPath)) > MOST_COVER_BYTES) {
+      throw new Error('The photo is too large for a backup to hold.');
+    }
+    const name = this.newName();
     try {
       await this.files.makeDir(this.path(folder));
       await this.files.copy(photoPath, this.path(folder, name));

@@ -2,7 +2,7 @@ import { fromCalendarDate, toCalendarDate } from '@bookcubby/rules';
 import { Mutex } from 'async-mutex';
 import type { CoverFiles } from './CoverFiles';
 import { Draft, gone } from './Draft';
-import { isStorageFull, StorageFull } from './errors';
+import { explainFullDisk } from './errors';
 import { Library } from './library/Library';
 import type { Clock, IdSource } from './ports';
 import { referencesOf } from './references';
@@ -87,13 +87,13 @@ export class Ledger {
 
   private async commit({ changes, now }: Draft, checkpoint?: Checkpoint): Promise<void> {
     checkReferences(this.library, changes);
-    const touchesRecords = TABLE_NAMES.some((table) => changes[table].size > 0);
+    const needsBackup = outdatesBackups(this.library, changes);
     const device = changes.device ?? this.library.device;
-    if (touchesRecords && !device.unsavedSince) changes.device = { ...device, unsavedSince: now };
+    if (needsBackup && !device.unsavedSince) changes.device = { ...device, unsavedSince: now };
 
     await this.parts.tables.commit(changes, checkpoint).catch(explainFullDisk);
     this.library.apply(changes);
-    if (touchesRecords) this.revision++;
+    if (needsBackup) this.revision++;
     this.announce();
   }
 
@@ -106,8 +106,9 @@ function startOfDay(clock: Clock): string {
   return fromCalendarDate(toCalendarDate(clock())).toISOString();
 }
 
-function explainFullDisk(error: unknown): never {
-  throw isStorageFull(error) ? new StorageFull() : error;
+function outdatesBackups({ settings }: Library, changes: Changes): boolean {
+  const { loanDays } = changes.settings ?? settings;
+  return loanDays !== settings.loanDays || TABLE_NAMES.some((table) => changes[table].size > 0);
 }
 
 /** The database would refuse a missing genre or shelf too, but not in a teacher's words. */

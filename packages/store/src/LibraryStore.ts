@@ -1,5 +1,10 @@
 import type { Book, CatalogOrder, ListedBook } from '@bookcubby/records';
 import { compareKeys, searchCatalog, type CatalogEntry } from '@bookcubby/rules';
+import { countRecords, type LibraryCounts } from './backup/counts';
+import { exportAll, type ShareFile } from './backup/exportAll';
+import { importAll } from './backup/importAll';
+import { inspectBackup, type CheckedBackup } from './backup/inspectBackup';
+import { reset } from './backup/reset';
 import { CoverFiles } from './CoverFiles';
 import type { Draft } from './Draft';
 import { Ledger, type Done } from './Ledger';
@@ -18,6 +23,7 @@ import * as terms from './operations/terms';
 import type { Clock, Files, IdSource } from './ports';
 import { saveBookWithCover, type CoverChange, type SavedBook } from './saveBookWithCover';
 import type { Checkpoint, Tables } from './tables';
+import { sweepFiles, type Workings } from './workings';
 
 export interface StoreParts {
   tables: Tables;
@@ -67,18 +73,13 @@ export class LibraryStore {
   readonly setLoanDays = this.finalCommand(preferences.setLoanDays);
   readonly setDevice = this.finalCommand(preferences.setDevice);
 
-  private constructor(
-    private readonly parts: StoreParts,
-    private readonly covers: CoverFiles,
-    private readonly ledger: Ledger,
-  ) {}
+  private constructor(private readonly workings: Workings) {}
 
   static async open(parts: StoreParts): Promise<LibraryStore> {
-    const { files, newId } = parts;
-    const covers = new CoverFiles(files, newId);
-    const ledger = await Ledger.open({ ...parts, covers });
-    await Promise.all([covers.sweep(ledger.library), emptyCache(files)]);
-    return new LibraryStore(parts, covers, ledger);
+    const covers = new CoverFiles(parts.files, parts.newId);
+    const workings = { ...parts, covers, ledger: await Ledger.open({ ...parts, covers }) };
+    await sweepFiles(workings);
+    return new LibraryStore(workings);
   }
 
   get library(): Library {
@@ -108,11 +109,12 @@ export class LibraryStore {
 
   /** Where an image view finds a book's photo today. */
   coverAddress(coverUri: string): string {
-    return this.parts.files.uri(this.covers.path(this.library.device.coverFolder, coverUri));
+    const { files, covers } = this.workings;
+    return files.uri(covers.path(this.library.device.coverFolder, coverUri));
   }
 
   saveBook(book: books.BookToSave, cover: CoverChange = 'keep'): Promise<SavedBook> {
-    return saveBookWithCover(this.ledger, this.covers, book, cover);
+    return saveBookWithCover(this.workings, book, cover);
   }
 
   importBooks(listed: readonly ListedBook[], checkpoint?: Checkpoint): Promise<Done<Book[]>> {
@@ -122,6 +124,36 @@ export class LibraryStore {
   async deleteStudent(studentId: string): Promise<void> {
     await this.ledger.write((draft) => students.deleteStudent(draft, studentId));
     await this.ledger.scrub();
+  }
+
+  counts(): Promise<LibraryCounts> {
+    return this.ledger.read(async (tables, library) =>
+      countRecords(library.records(), await tables.countLoans()),
+    );
+  }
+
+  /** Writes a backup file and offers it. It counts as a backup only if it was shared. */
+  exportAll(share: ShareFile, checkpoint?: Checkpoint): Promise<boolean> {
+    return exportAll(this.workings, share, checkpoint);
+  }
+
+  /** Changes nothing. A file that cannot be restored rejects with `UnreadableBackup`. */
+  inspectBackup(path: string, checkpoint?: Checkpoint): Promise<CheckedBackup> {
+    return inspectBackup(this.workings.files, path, checkpoint);
+  }
+
+  /** Replaces the library, but not this tablet's own choices. The file must still be there. */
+  importAll(backup: CheckedBackup, checkpoint?: Checkpoint): Promise<void> {
+    return importAll(this.workings, backup, checkpoint);
+  }
+
+  /** Leaves the app as it was when first installed. */
+  reset(): Promise<void> {
+    return reset(this.workings);
+  }
+
+  private get ledger(): Ledger {
+    return this.workings.ledger;
   }
 
   private command<Args extends unknown[], Result>(operation: Operation<Args, Result>) {
@@ -140,11 +172,3 @@ type Operation<Args extends unknown[], Result> = (
   draft: Draft,
   ...args: Args
 ) => Result | Promise<Result>;
-
-/** A full disk must not keep the library from opening, so a failure here is let pass. */
-async function emptyCache(files: Files): Promise<void> {
-  await files
-    .remove(files.cacheDir)
-    .then(() => files.makeDir(files.cacheDir))
-    .catch(() => {});
-}

@@ -22,6 +22,10 @@ export function isStorageFull(error: unknown): boolean {
   return error instanceof StorageFull || /ENOSPC|disk is full/.test(String(error));
 }
 
+export function explainFullDisk(error: unknown): never {
+  throw isStorageFull(error) ? new StorageFull() : error;
+}
+
 export function validated<Value>(schema: z.ZodType<Value>, input: unknown): Value {
   const { data, error } = schema.safeParse(input);
   if (!error) return data;

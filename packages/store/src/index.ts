@@ -1,3 +1,7 @@
+export type { LibraryCounts } from './backup/counts';
+export type { ShareFile } from './backup/exportAll';
+export type { CheckedBackup } from './backup/inspectBackup';
+export { UnreadableBackup, type BackupProblem } from './backup/UnreadableBackup';
 export { isStorageFull, Refusal, StorageFull } from './errors';
 export type { Done } from './Ledger';
 export type { Library, LoanDetails } from './library/Library';
@@ -13,3 +17,4 @@ export { referencesOf } from './references';
 export type { CoverChange, SavedBook } from './saveBookWithCover';
 export { SqliteTables } from './sqlite/SqliteTables';
 export * from './tables';
+export { uniqueKeyOf } from './uniqueKeys';

@@ -1,8 +1,8 @@
 import type { Book } from '@bookcubby/records';
-import type { CoverFiles } from './CoverFiles';
 import { isStorageFull } from './errors';
-import type { Done, Ledger } from './Ledger';
+import type { Done } from './Ledger';
 import { saveBook, type BookToSave } from './operations/books';
+import type { Workings } from './workings';
 
 export type CoverChange = 'keep' | 'remove' | { photoPath: string };
 
@@ -13,8 +13,7 @@ export interface SavedBook extends Done<Book> {
 
 /** The record matters more than its photo, so a photo that fails never takes the book with it. */
 export async function saveBookWithCover(
-  ledger: Ledger,
-  covers: CoverFiles,
+  { ledger, covers }: Workings,
   book: BookToSave,
   change: CoverChange,
 ): Promise<SavedBook> {

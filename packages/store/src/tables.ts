@@ -34,6 +34,18 @@ export const TABLE_NAMES = [
 
 export type Records = { [Table in TableName]: readonly Rows[Table][] };
 
+export function noRecords(): { [Table in TableName]: Rows[Table][] } {
+  return {
+    genres: [],
+    shelves: [],
+    books: [],
+    copies: [],
+    students: [],
+    loans: [],
+    dismissedSuggestions: [],
+  };
+}
+
 export interface Preferences {
   settings: Settings;
   device: DeviceState;
@@ -60,6 +72,7 @@ export interface Tables {
   /** Everything but the loans returned before an instant, so that history costs no start-up time. */
   readCurrent(returnedSince: string): Promise<Contents>;
   readLoans(query: LoanQuery): Promise<Loan[]>;
+  countLoans(): Promise<number>;
   /** Makes every change or none. */
   commit(changes: Changes, checkpoint?: Checkpoint): Promise<void>;
   /** Swaps in other contents, wholly or not at all. */

@@ -12,7 +12,8 @@ import {
 } from '@bookcubby/records';
 import { shelfLoads, sortByName, tallyNames, toCatalogEntry } from '@bookcubby/rules';
 import type { CatalogEntry } from '@bookcubby/rules';
-import { TABLE_NAMES, type Changes, type Contents, type Rows, type TableName } from '../tables';
+import { TABLE_NAMES } from '../tables';
+import type { Changes, Contents, Records, Rows, TableName } from '../tables';
 import { Catalog } from './Catalog';
 import { Collection } from './Collection';
 import { derived } from './derived';
@@ -81,6 +82,13 @@ export class Library {
       for (const row of contents[table]) this.put(table, row.id, row);
     }
     for (const book of contents.books) this.refreshEntry(book.id);
+  }
+
+  /** Every row in memory, which leaves out loans returned on earlier days. */
+  records(): Records {
+    return Object.fromEntries(
+      TABLE_NAMES.map((table) => [table, this.rows[table].all()]),
+    ) as Records;
   }
 
   catalog(order: CatalogOrder = 'title'): readonly CatalogEntry[] {

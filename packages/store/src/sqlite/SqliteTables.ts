@@ -9,6 +9,7 @@ import { genres } from './entities/genres';
 import {
   loans,
   selectCurrentLoans,
+  selectLoanCount,
   selectLoansOfCopies,
   selectLoansOfStudent,
 } from './entities/loans';
@@ -66,6 +67,11 @@ export class SqliteTables implements Tables {
     if (query === 'all') return this.select(loans.select);
     if ('studentId' in query) return this.select(selectLoansOfStudent, query.studentId);
     return this.select(selectLoansOfCopies, JSON.stringify(query.copyIds));
+  }
+
+  async countLoans(): Promise<number> {
+    const [row] = await this.driver.execute(selectLoanCount);
+    return Number(row?.count);
   }
 
   commit(changes: Changes, checkpoint?: Checkpoint): Promise<void> {
