@@ -1,0 +1,1 @@
+export const nativeError = (code, message) => Object.assign(new Error(message), { code });

@@ -1,0 +1,31 @@
+import { notificationAsync } from 'expo-haptics';
+import { Linking } from 'react-native';
+import { native } from './support/nativeModules';
+import { system } from '@/device/system';
+
+jest.mock('expo-haptics', () => ({
+  NotificationFeedbackType: { Success: 'success', Warning: 'warning', Error: 'error' },
+  notificationAsync: jest.fn(async () => {}),
+}));
+
+test("opens the app's page in Settings", () => {
+  Linking.openSettings.mockResolvedValue();
+  system.openSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('fades the splash screen out', () => {
+  native.RNBootSplash.hide.mockResolvedValue();
+  system.hideSplash();
+
+  expect(native.RNBootSplash.hide).toHaveBeenCalledWith(true);
+});
+
+test('a good and a bad scan feel different, also after the vibrator failed', () => {
+  notificationAsync.mockRejectedValueOnce(new Error('Haptics is not available'));
+  system.buzz('good');
+  system.buzz('bad');
+
+  expect(notificationAsync.mock.calls.flat()).toEqual(['success', 'error']);
+});
