@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
-import { tidy, uniqueNames } from './text';
+import { tidy, uniqueNames, wholeCharacters } from './text';
 
 const tooLong = (max: number): string => `Use ${max} characters or fewer`;
 
@@ -26,5 +26,5 @@ export const level = wholeNumber(1, LIMITS.level);
 
 export const notes = z
   .string()
-  .overwrite((text) => text.replaceAll('\0', '').trim())
+  .overwrite((text) => wholeCharacters(text).replaceAll('\0', '').trim())
   .max(LIMITS.notes, tooLong(LIMITS.notes));

@@ -1,6 +1,13 @@
+const PAIR_OR_HALF = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
+
+/** A length limit can cut an emoji in half, and SQLite would store the half as garbage. */
+export function wholeCharacters(text: string): string {
+  return text.replace(PAIR_OR_HALF, '$1');
+}
+
 /** One line of text with single spaces. Control characters, which pastes bring along, go too. */
 export function tidy(text: string): string {
-  return text
+  return wholeCharacters(text)
     .normalize('NFC')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();

@@ -19,7 +19,7 @@ const PLAIN_SPELLING: Record<string, string> = {
 const RESPELLED = new RegExp(`[${Object.keys(PLAIN_SPELLING).join('')}]`, 'g');
 const BEYOND_ASCII = /[\u0080-\uffff]/;
 const ACCENTS = /[\u0300-\u036f]/g;
-const APOSTROPHES = /['`´‘’ʻʼ]/g;
+const APOSTROPHES = /['`´‘’ʻʼ＇]/g;
 
 /** Text as search compares it: lower case, with no accents or apostrophes. */
 export function fold(text: string): string {

@@ -1,7 +1,9 @@
 import { hyphenate } from 'isbn3';
 
 const LABEL = /^\s*ISBN(?:[\s\p{Pd}]?1[03](?=[\s:]))?\s*:?/iu;
-const SEPARATORS = /[\s.\p{Pd}\u2212\p{Cf}]/gu;
+const SEPARATORS = /[\s.\p{Pd}\u2212]/gu;
+/** Booksellers' pages put direction marks around the label and the number. */
+const INVISIBLE = /\p{Cf}/gu;
 const ISBN_10 = /^\d{9}[\dX]$/;
 const ISBN_13_AND_PRICE = /^(97[89]\d{10})(?:\d{2}|\d{5})?$/;
 const PLACEHOLDER = /^97[89]0{9}/;
@@ -25,7 +27,12 @@ function fromIsbn13(code: string): string | null {
 
 /** The code alone, without the "ISBN" label and separators that people type around it. */
 export function bareCode(text: string): string {
-  return text.normalize('NFKC').replace(LABEL, '').replace(SEPARATORS, '').toUpperCase();
+  return text
+    .normalize('NFKC')
+    .replace(INVISIBLE, '')
+    .replace(LABEL, '')
+    .replace(SEPARATORS, '')
+    .toUpperCase();
 }
 
 /** The ISBN-13 that a typed or scanned code stands for, or null if it is not a book's. */

@@ -9,7 +9,9 @@ const ENOUGH_OF_AN_ISBN = /^(?:97[89]|\d{3,}[\dX])$/;
 
 function isbnPart(text: string): string | null {
   const code = bareCode(text);
-  return ENOUGH_OF_AN_ISBN.test(code) ? (parseIsbn(code) ?? code) : null;
+  if (!ENOUGH_OF_AN_ISBN.test(code)) return null;
+  // Only a price add-on is dropped. The first ten digits of an ISBN-13 can pass for an ISBN-10.
+  return code.length > 13 ? parseIsbn(code) : code;
 }
 
 /** The books whose title, authors, tags or ISBN hold every word typed, in the order given. */
@@ -31,7 +33,7 @@ export function searchCatalog(
 /** Books that a half-typed title may be, the closest first. */
 export function similarTitles(entries: readonly CatalogEntry[], title: string): CatalogEntry[] {
   const typed = withoutArticle(title.trim());
-  if (typed.length < 3 || /^the$/i.test(typed)) return [];
+  if (fold(typed).length < 3 || /^the$/i.test(typed)) return [];
   const key = titleKey(title);
   const words = foldedWords(typed);
   const similar = searchCatalog(entries, typed).filter(({ book }) =>

@@ -1,9 +1,10 @@
 import { fold } from './fold';
 
 const PUNCTUATION = /[\s!-/:-@[-`{-~¡¿«»\u2010-\u2027]+/g;
-const LEADING_ARTICLE = /^["([]?(?:the|an?) +(?=\S)/i;
+const LEADING_ARTICLE = /^["'“‘([]?(?:the|an?) +(?=\S)/i;
 const NAME_SUFFIX = /(?:[\s,]+(?:jr|sr|ii|iii|iv|ph\.?d|m\.?d|et al)\.?|\s*\(.*\))+$/i;
 const SURNAME = /(?:^| )((?:(?:de|del|der|di|du|la|le|st\.?|van|von) )*\S+)$/i;
+const THOUSANDS_COMMA = /(\d),(?=\d{3}\b)/g;
 const AFTER_EVERY_NAME = '\uffff';
 
 /** A number led by its length, so that plain string order is numeric order. */
@@ -14,7 +15,11 @@ function lengthPrefixed(digits: string): string {
 
 /** A key whose plain string order is shelf order. Hermes's `localeCompare` is far too slow. */
 export function sortKey(text: string): string {
-  return fold(text).replace(PUNCTUATION, ' ').trim().replace(/\d+/g, lengthPrefixed);
+  return fold(text)
+    .replace(THOUSANDS_COMMA, '$1')
+    .replace(PUNCTUATION, ' ')
+    .trim()
+    .replace(/\d+/g, lengthPrefixed);
 }
 
 export function withoutArticle(title: string): string {

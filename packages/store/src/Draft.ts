@@ -1,6 +1,6 @@
-import type { Book, Loan } from '@bookcubby/records';
+import { bookSchema, type Book, type Loan } from '@bookcubby/records';
 import { toCalendarDate, type CatalogEntry } from '@bookcubby/rules';
-import { Refusal } from './errors';
+import { Refusal, validated } from './errors';
 import type { Library } from './library/Library';
 import type { IdSource } from './ports';
 import { noChanges, type Changes, type Rows, type TableName, type Tables } from './tables';
@@ -37,6 +37,11 @@ export class Draft {
 
   editBook(book: Book, edit: Partial<Book>): Book {
     return this.put('books', { ...book, ...edit, updatedAt: this.now });
+  }
+
+  /** The id that a form chose for its record, or a new one. A backup holds only UUIDs. */
+  idOf(form: { id?: string }): string {
+    return validated(bookSchema.shape.id, form.id ?? this.newId());
   }
 
   /** For ids that come from a screen, which may be a moment out of date. */

@@ -1,11 +1,11 @@
 import { fromCalendarDate, toCalendarDate } from '@bookcubby/rules';
 import { Mutex } from 'async-mutex';
+import { checkChanges } from './checkChanges';
 import type { CoverFiles } from './CoverFiles';
-import { Draft, gone } from './Draft';
+import { Draft } from './Draft';
 import { explainFullDisk } from './errors';
 import { Library } from './library/Library';
 import type { Clock, IdSource } from './ports';
-import { referencesOf } from './references';
 import { TABLE_NAMES, type Changes, type Checkpoint, type Contents, type Tables } from './tables';
 import { receiptFor, undo, type Receipt } from './undo';
 
@@ -86,7 +86,7 @@ export class Ledger {
   }
 
   private async commit({ changes, now }: Draft, checkpoint?: Checkpoint): Promise<void> {
-    checkReferences(this.library, changes);
+    checkChanges(this.library, changes);
     const needsBackup = outdatesBackups(this.library, changes);
     const device = changes.device ?? this.library.device;
     if (needsBackup && !device.unsavedSince) changes.device = { ...device, unsavedSince: now };
@@ -109,18 +109,6 @@ function startOfDay(clock: Clock): string {
 function outdatesBackups({ settings }: Library, changes: Changes): boolean {
   const { loanDays } = changes.settings ?? settings;
   return loanDays !== settings.loanDays || TABLE_NAMES.some((table) => changes[table].size > 0);
-}
-
-/** The database would refuse a missing genre or shelf too, but not in a teacher's words. */
-function checkReferences(library: Library, changes: Changes): void {
-  for (const table of TABLE_NAMES) {
-    for (const row of changes[table].values()) {
-      for (const used of row ? referencesOf(table, row) : []) {
-        const rows = changes[used.table].has(used.id) ? changes : library.rows;
-        if (!rows[used.table].get(used.id)) throw gone(used.table);
-      }
-    }
-  }
 }
 
 function droppedCovers({ before, after }: Receipt): string[] {

@@ -4,7 +4,8 @@ import type { Draft } from './Draft';
 import { Refusal } from './errors';
 import type { Library } from './library/Library';
 import { referencesOf } from './references';
-import { noChanges, TABLE_NAMES, type RowChanges, type TableName } from './tables';
+import { noChanges, TABLE_NAMES, type RowChanges, type Rows, type TableName } from './tables';
+import { uniqueKeyOf } from './uniqueKeys';
 
 /** What a write did, to which library. */
 export interface Receipt {
@@ -54,6 +55,13 @@ const COPY_FATES: Record<Copy['status'], string> = {
   Retired: 'has been retired',
 };
 
+const TAKEN_SINCE: Partial<Record<TableName, string>> = {
+  genres: 'That name has been used again since',
+  shelves: 'That code has been used again since',
+  books: 'That ISBN has been given to another book since',
+  copies: 'Another copy has been added since',
+};
+
 function whatMovedOn(library: Library, { before, after, ...receipt }: Receipt): string | null {
   if (library !== receipt.library) return 'The library has been replaced';
   const { books, copies, students } = library.rows;
@@ -76,15 +84,23 @@ function whatMovedOn(library: Library, { before, after, ...receipt }: Receipt): 
       return `${row && 'title' in row ? quoted(row.title) : 'Something'} has been changed since`;
     }
   }
-  return isAnyNameTaken(library, before) ? 'That name has been used again since' : null;
+  const contested = TABLE_NAMES.find((table) => isAnyKeyTaken(library, table, before));
+  return contested ? (TAKEN_SINCE[contested] ?? 'Something has been changed since') : null;
 }
 
-function isAnyNameTaken(library: Library, { genres, shelves }: RowChanges): boolean {
-  const holders = [
-    ...[...genres.values()].map((genre) => genre && library.genreNamed(genre.name)),
-    ...[...shelves.values()].map((shelf) => shelf && library.shelfWithCode(shelf.code)),
-  ];
-  return holders.some((holder) => holder && !genres.has(holder.id) && !shelves.has(holder.id));
+/** Whether a row that would come back has lost its name, number or ISBN to another. */
+function isAnyKeyTaken(library: Library, table: TableName, before: RowChanges): boolean {
+  const rows = library.rows[table];
+  const keyOf = (row?: Rows[TableName]): string | null => (row ? uniqueKeyOf(table, row) : null);
+  const wanted = new Set<string | null>();
+  for (const [id, row] of before[table]) {
+    const key = keyOf(row);
+    if (key && key !== keyOf(rows.get(id))) wanted.add(key);
+  }
+  return (
+    wanted.size > 0 &&
+    rows.all().some((row) => !before[table].has(row.id) && wanted.has(keyOf(row)))
+  );
 }
 
 /** A genre or shelf that the write made stays if other records have come to use it. */

@@ -21,7 +21,7 @@ export class Classroom {
 
   /** Keeps only what reached the disk. */
   async restart() {
-    if (this.database) Object.assign(this, await sqliteParts(this.database.bytes()));
+    if (this.database) Object.assign(this, await sqliteParts(await this.database.close()));
     Object.assign(this, await openStore(this));
   }
 

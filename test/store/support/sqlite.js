@@ -14,8 +14,15 @@ export async function openDatabase(bytes) {
       await database.beforeCall(sql);
       return driver.execute(sql, parameters);
     },
-    /** The file as it stands. This reopens the connection, so its pragmas lapse. */
+    /** The file as it stands. */
     bytes: () => Buffer.from(connection.export()),
+    /** The file as the next start finds it, once SQLite has rolled back what was unfinished. */
+    async close() {
+      await driver.execute('ROLLBACK').catch(() => {});
+      const bytes = database.bytes();
+      connection.close();
+      return bytes;
+    },
   };
   return database;
 }

@@ -16,9 +16,10 @@ export type BookToSave = Omit<BookInput, 'copies'> & { id?: string; copies?: num
 
 export async function saveBook(
   draft: Draft,
-  { id = draft.newId(), ...input }: BookToSave,
+  input: BookToSave,
   cover: Partial<Pick<Book, 'coverUri'>> = {},
 ): Promise<Book> {
+  const id = draft.idOf(input);
   const { copies, ...details } = validated(bookToSaveSchema, input);
   if (details.isbn13) checkIsbn(draft.library, id, details.isbn13);
 
@@ -44,7 +45,7 @@ export function attachIsbn(draft: Draft, bookId: string, isbn13: string): Book {
   return draft.editBook(book, { isbn13 });
 }
 
-function checkIsbn(library: Library, bookId: string, isbn13: string): void {
+export function checkIsbn(library: Library, bookId: string, isbn13: string): void {
   if (parseIsbn(isbn13) !== isbn13) throw new Refusal('Not a valid ISBN', 'isbn13');
   const holder = library.entryWithIsbn(isbn13)?.book;
   if (holder && holder.id !== bookId) {

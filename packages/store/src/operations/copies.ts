@@ -1,4 +1,4 @@
-import { LIMITS, type Copy } from '@bookcubby/records';
+import type { Copy } from '@bookcubby/records';
 import { counted, type CatalogEntry } from '@bookcubby/rules';
 import type { Draft } from '../Draft';
 import { Refusal } from '../errors';
@@ -18,16 +18,8 @@ function putMoreCopies(draft: Draft, { book, copies }: CatalogEntry, count: numb
   return putNewCopies(draft, book.id, count, copies.at(-1)?.copyNumber);
 }
 
-function checkRoomForCopy({ circulating }: CatalogEntry): void {
-  if (circulating >= LIMITS.copies) {
-    throw new Refusal(`A book can have up to ${LIMITS.copies} copies.`);
-  }
-}
-
 export function addCopy(draft: Draft, bookId: string): Copy {
-  const entry = draft.entry(bookId);
-  checkRoomForCopy(entry);
-  return putMoreCopies(draft, entry, 1)[0]!;
+  return putMoreCopies(draft, draft.entry(bookId), 1)[0]!;
 }
 
 /** Fewer copies means taking Available ones, highest number first. */
@@ -59,6 +51,6 @@ export function retireCopy(draft: Draft, copyId: string): Copy {
 export function bringBackCopy(draft: Draft, copyId: string): Copy {
   const copy = draft.existing('copies', copyId);
   if (copy.status !== 'Retired') throw new Refusal('That copy is not retired.');
-  checkRoomForCopy(draft.entry(copy.bookId));
+  draft.existing('books', copy.bookId);
   return draft.put('copies', { ...copy, status: 'Available' });
 }

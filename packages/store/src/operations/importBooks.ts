@@ -1,7 +1,7 @@
-import { bookInputSchema, nameKey, type Book, type ListedBook } from '@bookcubby/records';
+import { bookInputSchema, nameKey, tidy, type Book, type ListedBook } from '@bookcubby/records';
 import type { Draft } from '../Draft';
 import { validated } from '../errors';
-import { newBook } from './books';
+import { checkIsbn, newBook } from './books';
 import { putNewCopies } from './copies';
 import { ensureGenre } from './genres';
 import { saveShelf } from './shelves';
@@ -11,30 +11,36 @@ export function importBooks(draft: Draft, listedBooks: readonly ListedBook[]): B
   const { library } = draft;
   const genreIds = new Map<string, string>();
   const shelfIds = new Map<string, string>();
+  const isbns = new Set<string>();
+  const isNew = ({ isbn13 }: ListedBook): boolean => {
+    if (!isbn13) return true;
+    if (isbns.has(isbn13) || library.entryWithIsbn(isbn13)) return false;
+    isbns.add(isbn13);
+    return true;
+  };
 
-  return listedBooks
-    .filter(({ isbn13 }) => !isbn13 || !library.entryWithIsbn(isbn13))
-    .map(({ genre, shelf, ...listed }) => {
-      const genreId = genre && idFor(genreIds, genre, () => ensureGenre(draft, genre));
-      const shelfId =
-        shelf &&
-        idFor(
-          shelfIds,
-          shelf.code,
-          () =>
-            library.shelfWithCode(shelf.code) ??
-            saveShelf(draft, { ...shelf, genreIds: [], capacity: null }),
-        );
-      const { copies, ...details } = validated(bookInputSchema, { ...listed, genreId, shelfId });
-      const book = draft.put('books', newBook(draft, draft.newId(), details));
-      putNewCopies(draft, book.id, copies);
-      return book;
-    });
+  return listedBooks.filter(isNew).map(({ genre, shelf, ...listed }) => {
+    const genreId = genre && idFor(genreIds, genre, () => ensureGenre(draft, genre));
+    const shelfId =
+      shelf &&
+      idFor(
+        shelfIds,
+        shelf.code,
+        () =>
+          library.shelfWithCode(tidy(shelf.code)) ??
+          saveShelf(draft, { ...shelf, genreIds: [], capacity: null }),
+      );
+    const { copies, ...details } = validated(bookInputSchema, { ...listed, genreId, shelfId });
+    const book = draft.put('books', newBook(draft, draft.newId(), details));
+    if (book.isbn13) checkIsbn(library, book.id, book.isbn13);
+    putNewCopies(draft, book.id, copies);
+    return book;
+  });
 }
 
 /** The library does not show a draft's own new rows, so they are remembered here by name. */
 function idFor(ids: Map<string, string>, name: string, findOrMake: () => { id: string }): string {
-  const key = nameKey(name);
+  const key = nameKey(tidy(name));
   if (!ids.has(key)) ids.set(key, findOrMake().id);
   return ids.get(key)!;
 }

@@ -3,10 +3,8 @@ import { counted, suggestShelfCode } from '@bookcubby/rules';
 import type { Draft } from '../Draft';
 import { Refusal, validated } from '../errors';
 
-export function saveShelf(
-  draft: Draft,
-  { id = draft.newId(), ...input }: ShelfInput & { id?: string },
-): Shelf {
+export function saveShelf(draft: Draft, input: ShelfInput & { id?: string }): Shelf {
+  const id = draft.idOf(input);
   const details = validated(shelfInputSchema, input);
   const holder = draft.library.shelfWithCode(details.code);
   if (holder && holder.id !== id) throw new Refusal('Another shelf has this code', 'code');

@@ -5,10 +5,8 @@ import type { Draft } from '../Draft';
 import { Refusal, validated } from '../errors';
 import type { Library } from '../library/Library';
 
-export function saveStudent(
-  draft: Draft,
-  { id = draft.newId(), ...input }: StudentInput & { id?: string },
-): Student {
+export function saveStudent(draft: Draft, input: StudentInput & { id?: string }): Student {
+  const id = draft.idOf(input);
   if (draft.library.rows.students.get(id)) draft.existing('students', id);
   return draft.put('students', { id, ...validated(studentInputSchema, input), deleted: false });
 }
