@@ -2,8 +2,7 @@ import { LIMITS, nameKey, uniqueNames, type ListedBook } from '@bookcubby/record
 import { capCopies } from '../cells/copies';
 import { fit } from '../cells/text';
 import type { Warn } from '../sheet';
-
-export type NumberedBook = ListedBook & { row: number };
+import type { NumberedBook } from './readEntries';
 
 const SINGLE_DETAILS: [string, (book: ListedBook) => string | null | undefined][] = [
   ['genre', (book) => book.genre],

@@ -14,11 +14,11 @@ export function identityOf({ title, authors }: Identified): Identity {
   return { title: key, titleAndAuthor: `${key}\n${sortKey(authors[0] ?? '').replaceAll(' ', '')}` };
 }
 
-export class BookIndex<Entry extends Identified> {
-  private readonly byIsbn = new Map<string, { book: Entry; title: string }>();
-  private readonly byTitleAndAuthor = new Map<string, Entry>();
+export class BookIndex<Item extends Identified> {
+  private readonly byIsbn = new Map<string, { book: Item; title: string }>();
+  private readonly byTitleAndAuthor = new Map<string, Item>();
 
-  add(book: Entry, { title, titleAndAuthor }: Identity): void {
+  add(book: Item, { title, titleAndAuthor }: Identity): void {
     if (book.isbn13) this.byIsbn.set(book.isbn13, { book, title });
     if (!book.isbn13 || !this.byTitleAndAuthor.has(titleAndAuthor)) {
       this.byTitleAndAuthor.set(titleAndAuthor, book);
@@ -26,13 +26,13 @@ export class BookIndex<Entry extends Identified> {
   }
 
   /** The book that holds this ISBN under a different title. */
-  rivalFor(isbn13: string | null, identity: Identity): Entry | undefined {
+  rivalFor(isbn13: string | null, identity: Identity): Item | undefined {
     const holder = isbn13 ? this.byIsbn.get(isbn13) : undefined;
     return holder?.title === identity.title ? undefined : holder?.book;
   }
 
   /** Two ISBNs are two editions, so title and author decide only where an ISBN is missing. */
-  find(isbn13: string | null, identity: Identity): Entry | undefined {
+  find(isbn13: string | null, identity: Identity): Item | undefined {
     const namesake = this.byTitleAndAuthor.get(identity.titleAndAuthor);
     if (!isbn13) return namesake;
     return this.byIsbn.get(isbn13)?.book ?? (namesake?.isbn13 ? undefined : namesake);

@@ -11,6 +11,12 @@ interface Column {
   values: string[];
 }
 
+/** For a field that no header names exactly: "Title of picture book", or a "Barcode" of ISBNs. */
+const LAST_RESORTS: [BookField, (column: Column) => boolean][] = [
+  ['title', ({ header }) => /(?:^|[ _])title/i.test(header)],
+  ['isbn', ({ values }) => holdsIsbns(values)],
+];
+
 /** Levels in words, such as "Easy" or "Cycle 2", fit no scale but make good tags. */
 function holdsLevelWords({ header, values }: Column): boolean {
   return readableShare(values, guessLevelScale(header, values)) < 0.2;
@@ -41,9 +47,10 @@ export function columnsByHeader(headers: Row, body: readonly Row[]): (BookField 
     if (winner) fields[winner.index] = field;
   }
 
-  if (!fields.includes('isbn')) {
-    const barcodes = columns.find(({ index, values }) => !fields[index] && holdsIsbns(values));
-    if (barcodes) fields[barcodes.index] = 'isbn';
+  for (const [field, fits] of LAST_RESORTS) {
+    if (fields.includes(field)) continue;
+    const found = columns.find((column) => !fields[column.index] && fits(column));
+    if (found) fields[found.index] = field;
   }
   return fields;
 }

@@ -1,51 +1,13 @@
 import { guessLevelScale, type LevelScale } from '../cells/level';
-import { isPlaceholder, unguardText } from '../cells/text';
-import {
-  bodyRows,
-  columnIndexes,
-  columnValues,
-  hasContent,
-  headerCells,
-  tableStart,
-  topRows,
-} from '../sheet';
-import type { Row, Sheet, Workbook } from '../sheet';
-import { best, sample, share } from '../tally';
+import { unguardText } from '../cells/text';
+import { bodyRows, columnIndexes, columnValues, headerCells, tableStart } from '../sheet';
+import type { Sheet, Workbook } from '../sheet';
+import { best } from '../tally';
 import { columnsByContent } from './columnsByContent';
 import { columnsByHeader } from './columnsByHeader';
 import { isRepeatable, type BookField, type BookLayout } from './fields';
+import { findHeaderRow } from './findHeaderRow';
 import { fieldOfHeader, matchMainHeader } from './headerNames';
-
-const hasDigit = (cell: string): boolean => /\d/.test(cell);
-
-function knownFieldCount(row: Row = []): number {
-  return new Set(row.map(fieldOfHeader).filter(Boolean)).size;
-}
-
-/** A header in unknown words still shows, as words on top of a column of numbers. */
-function sitsAboveNumbers(sheet: Sheet, index: number): boolean {
-  const row = sheet.rows[index] ?? [];
-  if (row.some(hasDigit)) return false;
-  const body = sample(bodyRows(sheet, index));
-  const isNumber = (cell: string): boolean => /^[\d\s-]+$/.test(cell);
-  return row.some(
-    (cell, column) => !isPlaceholder(cell) && share(columnValues(body, column), isNumber) > 0.9,
-  );
-}
-
-function findHeaderRow(sheet: Sheet): number | null {
-  const top = topRows(sheet);
-  const richest = best(top, (index) => knownFieldCount(sheet.rows[index]) - 1);
-  if (richest !== null) return richest;
-  // One known word is weak evidence: lower down it is a book, and higher up the list's title.
-  const start = tableStart(sheet);
-  const isPlainList = top.every((index) => !hasContent(sheet.rows[index]?.slice(1)));
-  const candidates = isPlainList ? top.slice(0, 4).reverse() : [start];
-  const isHeader = (row: Row = []): boolean =>
-    isPlainList ? fieldOfHeader(row[0] ?? '') === 'title' : knownFieldCount(row) > 0;
-  const named = candidates.find((index) => isHeader(sheet.rows[index]));
-  return named ?? (sitsAboveNumbers(sheet, start) ? start : null);
-}
 
 function levelScaleOf(sheet: Sheet, headerRow: number | null, column: number): LevelScale {
   const header = headerCells(sheet, headerRow)[column] ?? '';
@@ -56,7 +18,9 @@ function levelScaleOf(sheet: Sheet, headerRow: number | null, column: number): L
 function layoutUnder(sheet: Sheet, headerRow: number | null): BookLayout {
   const headers = headerCells(sheet, headerRow);
   const body = bodyRows(sheet, headerRow);
-  const fields = knownFieldCount(headers) ? columnsByHeader(headers, body) : columnsByContent(body);
+  const fields = headers.some(fieldOfHeader)
+    ? columnsByHeader(headers, body)
+    : columnsByContent(body);
   const columns = columnIndexes(sheet.rows).map((index) => fields[index] ?? null);
   const levelScale = levelScaleOf(sheet, headerRow, columns.indexOf('level'));
   return { headerRow, columns, levelScale };

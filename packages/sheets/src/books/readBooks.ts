@@ -1,10 +1,9 @@
 import type { Book, Shelf } from '@bookcubby/records';
-import { firstBodyRow, hasContent, type RowNote, type Sheet, type Warn } from '../sheet';
-import { addCopies, type NumberedBook } from './addCopies';
+import type { RowNote, Sheet, Warn } from '../sheet';
+import { addCopies } from './addCopies';
 import { BookIndex, identityOf } from './bookIndex';
 import type { BookLayout } from './fields';
-import { rowReader } from './rowReader';
-import { rowScreener } from './rowScreener';
+import { readEntries, type Entry, type NumberedBook } from './readEntries';
 import { tableOf } from './table';
 
 /** Each row with content below the header is in exactly one of the first four lists. */
@@ -18,11 +17,14 @@ export interface BookReading {
   warnings: RowNote[];
 }
 
-const UNREADABLE_LETTER = '\ufffd';
-
-function indexCatalog(catalog: readonly Book[]): BookIndex<Book> {
+function indexCatalog(catalog: readonly Book[], entries: readonly Entry[]): BookIndex<Book> {
   const index = new BookIndex<Book>();
   for (const book of catalog) if (!book.deleted) index.add(book, identityOf(book));
+  // A row that matches by ISBN shows how this file writes the author in rows that have none.
+  for (const { book, identity } of entries) {
+    const known = !index.rivalFor(book.isbn13, identity) && index.find(book.isbn13, identity);
+    if (known) index.add(known, identity);
+  }
   return index;
 }
 
@@ -33,61 +35,42 @@ export function readBooks(
   catalog: readonly Book[] = [],
   shelves: readonly Shelf[] = [],
 ): BookReading {
+  const table = tableOf(sheet, layout);
+  const { entries, skipped } = readEntries(table, shelves);
   const reading: BookReading = {
     books: [],
     extraCopies: [],
     alreadyHere: [],
-    skipped: [],
+    skipped,
     warnings: [],
   };
-  const table = tableOf(sheet, layout);
-  const reasonToSkip = rowScreener(table);
-  const readRow = rowReader(table, shelves);
-  const inCatalog = indexCatalog(catalog);
+  const inCatalog = indexCatalog(catalog, entries);
   const inFile = new BookIndex<NumberedBook>();
 
-  /** Returns whether the row adds anything to the library. */
-  function place(book: NumberedBook, warn: Warn): boolean {
-    const { row } = book;
-    const identity = identityOf(book);
-    const rival =
-      inCatalog.rivalFor(book.isbn13, identity) ?? inFile.rivalFor(book.isbn13, identity);
+  for (const { book, identity, warnings } of entries) {
+    const { row, title, isbn13 } = book;
+    const warn: Warn = (reason) => warnings.push(reason);
+    const rival = inCatalog.rivalFor(isbn13, identity) ?? inFile.rivalFor(isbn13, identity);
     if (rival) {
-      warn(`“${book.title}” has the same ISBN as “${rival.title}”, so the ISBN is left out.`);
+      warn(`“${title}” has the same ISBN as “${rival.title}”, so the ISBN is left out.`);
       book.isbn13 = null;
     }
 
     if (inCatalog.find(book.isbn13, identity)) {
-      reading.alreadyHere.push({ row, reason: `“${book.title}” is already in your library.` });
-      return false;
+      reading.alreadyHere.push({ row, reason: `“${title}” is already in your library.` });
+      continue;
     }
     const first = inFile.find(book.isbn13, identity);
     const sharesIsbn = book.isbn13 !== null && book.isbn13 === first?.isbn13;
     if (first && (sharesIsbn || !table.isOwnExport)) {
       addCopies(first, book, warn);
       inFile.add(first, identity);
-      reading.extraCopies.push({ row, reason: `“${first.title}” is also in row ${first.row}.` });
+      reading.extraCopies.push({ row, reason: `“${title}” is also in row ${first.row}.` });
     } else {
       inFile.add(book, identity);
       reading.books.push(book);
     }
-    return true;
-  }
-
-  for (let index = firstBodyRow(layout.headerRow); index < sheet.rows.length; index++) {
-    const cells = sheet.rows[index]!;
-    if (!hasContent(cells)) continue;
-    const row = index + 1;
-    const warnings = new Set<string>();
-    const warn: Warn = (reason) => warnings.add(reason);
-    if (cells.some((cell, column) => layout.columns[column] && cell.includes(UNREADABLE_LETTER))) {
-      warn('Some letters in this row could not be read. Try another text encoding.');
-    }
-    const reason = reasonToSkip(index, warn);
-    if (reason) reading.skipped.push({ row, reason });
-    else if (place({ ...readRow(cells, warn), row }, warn)) {
-      warnings.forEach((warning) => reading.warnings.push({ row, reason: warning }));
-    }
+    for (const reason of new Set(warnings)) reading.warnings.push({ row, reason });
   }
   return reading;
 }

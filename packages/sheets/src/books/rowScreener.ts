@@ -6,6 +6,10 @@ import type { Table } from './table';
 
 const TOTAL =
   /^(?:(?:grand |sub-?)?totals?|totaal|gesamt|summe)(?: (?:number of )?(?:books|copies|titles))?[:\s\d]*(?:books|copies|titles)?$/i;
+const BOOK_EVIDENCE = ['authors', 'authorLast', 'isbn'] as const;
+const LIST_NAME =
+  /(?:\b(?:my|our|class|classroom) (?:books|library)|\bbook ?list|\binventory)[\d\s-]*$/i;
+const DIVIDER = /^(?:[-–—=*_~#`.·•] ?)+$/;
 const HEADING_SHAPES = [
   /:$|^(?:[-=*_~#/—]{2}|[#—] )/,
   /^(?:shelf|bin|basket|box|tub|section|level|grade|unit|page) (?:\S{1,2}|\d.*)(?:$|:| [-–—])/i,
@@ -43,7 +47,7 @@ export function rowScreener(table: Table): (index: number, warn: Warn) => string
   const repeatsHeader = (row: Row): boolean =>
     headers.length > 0 && headerKeys.every((key, column) => nameKey(row[column] ?? '') === key);
   const isTotal = (row: Row, title: string): boolean =>
-    TOTAL.test(title) && !/\p{L}/u.test(cell(row, 'authors')) && !isFilled(cell(row, 'authorLast'));
+    TOTAL.test(title) && !BOOK_EVIDENCE.some((field) => /\p{L}|\d{6}/u.test(cell(row, field)));
 
   return (index, warn) => {
     const row = table.sheet.rows[index]!;
@@ -51,6 +55,10 @@ export function rowScreener(table: Table): (index: number, warn: Warn) => string
     if (!title) return `The row with “${tidy(row.find(isFilled)!)}” has no title.`;
     if (repeatsHeader(row)) return 'This row repeats the header.';
     if (table.isOwnExport) return null;
+    if (DIVIDER.test(title)) return 'This row is only a dividing line.';
+    if (row === table.body[0] && filledCount(row) === 1 && LIST_NAME.test(title)) {
+      return `“${title}” looks like the name of the list, not a book.`;
+    }
     if (isTotal(row, title)) return `“${title}” looks like a total, not a book.`;
 
     if (hasFullRows && filledCount(row) === 1) {

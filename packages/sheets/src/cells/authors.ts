@@ -15,7 +15,7 @@ const ASIDES = [
   new RegExp(`, ${ROLE}\\.?(?=,|$)`, 'g'),
   /(?:, ?| \()(?:[bd]\. |ca\. )?\d{4}\??(?:[-–](?:\d{4})?)?\)?\.?/g,
   /,? (?:et al\.?|and others)$/gi,
-  /^(?:(?:written|edited|retold)(?: and illustrated)? )?by /gi,
+  /^(?:(?:written|edited|retold|illustrated|translated|pictures)(?: and illustrated)? )?by /gi,
 ];
 const CREDIT = /,? (?:and )?(?:illustrated|illus\.|pictures|translated) by | with | ?\/ ?/i;
 const AND = /,? (?:and|&) /i;

@@ -1,6 +1,6 @@
-import { LIMITS, tidy } from '@bookcubby/records';
+import { LIMITS } from '@bookcubby/records';
 import type { Warn } from '../sheet';
-import { isPlaceholder } from './text';
+import { isPlaceholder, withPlainDigits } from './text';
 
 const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.split(' ');
 const THOUSANDS_MARK = /[,' ](?=\d{3}\b)/g;
@@ -15,7 +15,7 @@ export function capCopies(copies: number, warn: Warn): number {
 
 export function readCopies(cell: string, warn: Warn): number {
   if (isPlaceholder(cell)) return 1;
-  const text = tidy(cell.normalize('NFKC'));
+  const text = withPlainDigits(cell);
   const digits = COUNT.exec(text.replace(THOUSANDS_MARK, ''))?.[1];
   const copies = digits ? Number(digits) : NUMBER_WORDS.indexOf(text.toLowerCase());
   if (copies < 0) warn(`“${text}” is not a number of copies, so it counts as one.`);

@@ -1,7 +1,7 @@
-import { LIMITS, tidy } from '@bookcubby/records';
+import { LIMITS } from '@bookcubby/records';
 import type { Choice, Warn } from '../sheet';
 import { best, sample, share } from '../tally';
-import { isPlaceholder } from './text';
+import { isPlaceholder, withPlainDigits } from './text';
 
 export type LevelScale = 'ten' | 'letters' | 'lexile' | 'grade';
 
@@ -70,7 +70,7 @@ const NARROWEST_FIRST: LevelScale[] = ['ten', 'letters', 'grade', 'lexile'];
 const CLEAR_LEAD = 0.15;
 
 function bareLevel(cell: string): string {
-  return tidy(cell).replace(SCALE_NAME, '').toUpperCase();
+  return withPlainDigits(cell).replace(SCALE_NAME, '').toUpperCase();
 }
 
 /** The part of a column, from 0 to 1, that reads on a scale. */
@@ -79,8 +79,15 @@ export function readableShare(cells: readonly string[], scale: LevelScale): numb
   return levels.length ? share(levels.map(bareLevel), CONVERTERS[scale]) : 1;
 }
 
+function hintedScale(header: string, cells: readonly string[]): LevelScale | undefined {
+  const named = HEADER_HINTS.find(([hint]) => hint.test(header))?.[1];
+  const has = (shape: RegExp): boolean => cells.some((cell) => shape.test(cell));
+  // Among numbers, K is kindergarten and not a letter level.
+  return named ?? (has(/^\s*\d/) && has(/\bk\b|\d(?:st|nd|rd|th)/i) ? 'grade' : undefined);
+}
+
 export function guessLevelScale(header: string, cells: readonly string[]): LevelScale {
-  const hinted = HEADER_HINTS.find(([hint]) => hint.test(header))?.[1];
+  const hinted = hintedScale(header, cells);
   if (hinted && readableShare(cells, hinted) >= 0.5) return hinted;
   // Any small number is a possible Lexile measure, but no real column holds only those.
   const mayBeLexile = share(sample(cells), (cell) => /\d{3}|\dL|BR/i.test(cell)) >= 0.5;
@@ -98,7 +105,7 @@ export function readLevel(
   warn: Warn,
 ): { level: number | null; tags: string[] } {
   if (isPlaceholder(cell)) return { level: null, tags: [] };
-  const text = tidy(cell);
+  const text = withPlainDigits(cell);
   const level = CONVERTERS[scale](bareLevel(text));
   if (level && scale === 'ten') return { level, tags: [] };
   if (!level) warn(`The level “${text}” is not on the chosen scale, so it is kept only as a tag.`);

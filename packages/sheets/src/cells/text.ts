@@ -1,7 +1,10 @@
+import { tidy } from '@bookcubby/records';
 import type { Warn } from '../sheet';
 
 const PLACEHOLDER =
-  /^(?:[-–—?.]*|#?n\/a|n\.a\.|na|nan|none|null|unknown|tbd|#(?:ref|value)!|rien|aucun|inconnu|ninguno|keine?|geen|nenhum)$/i;
+  /^(?:[-–—?.]*|#?n\/a|n\.a\.|none|null|unknown|tbd|#(?:ref|value|div\/0)!|rien|aucun|inconnu|ninguno|keine?|geen|nenhum)$/i;
+/** Case matters here, because Na and Nan are names. */
+const SHORT_PLACEHOLDER = /^(?:NA|na|NaN|nan)$/;
 const TEXT_FORMULA = /^\s*="([^"]*)"\s*$/;
 const FORMULA_LIKE = /^'*[=+\-@]/;
 const NUMBER_LIKE = /^\d[\d .,/:%e+-]*$/i;
@@ -9,7 +12,14 @@ const PLAIN_NUMBER = /^[1-9]\d{0,10}$/;
 
 /** Whether a cell is blank or one of the ways in which people write "nothing". */
 export function isPlaceholder(text: string): boolean {
-  return PLACEHOLDER.test(text.trim());
+  const bare = text.trim();
+  return !bare || PLACEHOLDER.test(bare) || SHORT_PLACEHOLDER.test(bare);
+}
+
+/** Tidy text in which a number has ordinary digits and no exponent: `4.4E+00` is 4.4. */
+export function withPlainDigits(cell: string): string {
+  const text = tidy(cell.normalize('NFKC'));
+  return /^\d(?:\.\d+)?e[+-]\d\d?$/i.test(text) ? String(Number(text)) : text;
 }
 
 export function quote(text: string): string {

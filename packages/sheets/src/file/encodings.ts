@@ -23,8 +23,27 @@ export function encodingLabel(value: string): string {
   return ENCODINGS.find((encoding) => encoding.value === value)?.label ?? value.toUpperCase();
 }
 
+const SAMPLE_BYTES = 16_384;
+const CONTEXT_BYTES = 64;
+
+/**
+ * chardet takes ten seconds a megabyte without a JIT, so a large file is judged by a sample: its
+ * start, then the stretches around bytes beyond ASCII, since only those tell encodings apart.
+ */
+function sampleOf(bytes: Uint8Array): Uint8Array {
+  if (bytes.length <= SAMPLE_BYTES) return bytes;
+  const sample: number[] = [];
+  let next = 0;
+  for (let i = 0; i < bytes.length && sample.length < SAMPLE_BYTES; i++) {
+    if (i >= SAMPLE_BYTES / 2 && bytes[i]! < 0x80) continue;
+    const end = Math.min(i + CONTEXT_BYTES, bytes.length);
+    for (next = Math.max(next, i - CONTEXT_BYTES); next < end; next++) sample.push(bytes[next]!);
+  }
+  return Uint8Array.from(sample);
+}
+
 export function decode(bytes: Uint8Array, chosen?: string): { text: string; encoding: string } {
-  const name = chosen ?? detect(bytes) ?? 'utf-8';
+  const name = chosen ?? detect(sampleOf(bytes)) ?? 'utf-8';
   try {
     return { text: legacyHookDecode(bytes, name), encoding: normalizeEncoding(name) ?? name };
   } catch (cause) {

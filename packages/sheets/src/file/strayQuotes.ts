@@ -9,10 +9,13 @@ function matchAt(pattern: RegExp, text: string, index: number): string | undefin
 /** Whether the lines between two quotes are rows of the table rather than one cell's text. */
 function spansRows(text: string, start: number, cell: string, dialect: Dialect): boolean {
   if (!cell.includes('\n')) return false;
+  if (dialect.width === 1) return cell.split('\n').length > 2;
   const before = text.slice(text.lastIndexOf('\n', start) + 1, start);
-  const lines = before + cell + matchAt(/[^\n]*/y, text, start + cell.length);
-  const rowsNeeded = Math.max(2, lines.split(/\n+/).length / 2);
-  return tightCount(lines, dialect.separator) >= rowsNeeded * (dialect.width - 1);
+  const lines = (before + cell + matchAt(/[^\n]*/y, text, start + cell.length)).split(/\n+/);
+  const fullness = (line: string): number =>
+    Math.min(1, tightCount(line, dialect.separator) / (dialect.width - 1));
+  const wholeRows = lines.reduce((sum, line) => sum + fullness(line), 0);
+  return wholeRows >= Math.max(2, lines.length / 2);
 }
 
 /**

@@ -9,7 +9,8 @@ import { nameIn } from './studentName';
 const CLASS_NAME =
   /^(?:(?:\d{1,2}|k)[ -]?[a-z]|\d+(?:st|nd|rd|th)\b.*|(?:room|rm|grade|class|period|group|year|mrs?|ms|miss)\b.+)$/i;
 const YES_NO_OR_GENDER = /^(?:[mfxyn]|male|female|boy|girl|yes|no|true|false|active|inactive)$/i;
-const FIX = 'Add a header row with “Name”, or “First name” and “Last name”, and try again.';
+const FIX =
+  'Put one student on each line, under the header “Name”, or “First name” and “Last name”.';
 
 const holdsWholeNames = (values: readonly string[]): boolean =>
   most(values, (value) => !isOneWord(nameIn(value)));

@@ -11,7 +11,7 @@ const HEADING =
 export function nameIn(cell: string): string {
   const words = tidy(cell).replace(LIST_MARK, '').split(' ');
   const name = words.filter((word) => !PRIVATE_WORD.test(word)).join(' ');
-  return /\p{L}/u.test(name) ? name.replace(LOOSE_ENDS, '') : '';
+  return /\p{L}/u.test(name) ? name.replace(LOOSE_ENDS, '').replace(/^"([^"]+)"$/, '$1') : '';
 }
 
 export function isRosterHeading(cell: string): boolean {
