@@ -1,4 +1,5 @@
 import { UnreadableBackup } from '@bookcubby/store';
+import { Inspection } from '../../../packages/store/src/backup/Inspection';
 import { Classroom } from '../support/Classroom';
 import { furnish, ISBN } from '../support/furnish';
 
@@ -115,3 +116,10 @@ test.each(['"', '['])(
     expect(progress.mock.lastCall[0]).toBeLessThan(0.5);
   },
 );
+
+test('more than 100 MB of anything but covers is too large', () => {
+  const inspection = new Inspection();
+  const megabyte = { kind: 'item', key: 'unknown', json: '1'.repeat(1_000_000) };
+  for (let i = 0; i < 100; i++) inspection.take(megabyte);
+  expect(() => inspection.take(megabyte)).toThrow(expect.objectContaining({ problem: 'tooLarge' }));
+});

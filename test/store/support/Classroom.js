@@ -125,7 +125,7 @@ export class Classroom {
   }
 }
 
-function inIdOrder(contents) {
+export function inIdOrder(contents) {
   const sorted = (rows) => [...rows].sort((a, b) => compareKeys(a.id, b.id));
   const tables = TABLE_NAMES.map((table) => [table, sorted(contents[table])]);
   return { ...contents, ...Object.fromEntries(tables) };
