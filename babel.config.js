@@ -1,6 +1,9 @@
 const path = require('node:path');
 
+const alias = { '@': path.join(__dirname, 'apps/tablet/src') };
+
 module.exports = {
   presets: ['babel-preset-expo'],
-  plugins: [['module-resolver', { alias: { '@': path.join(__dirname, 'apps/tablet/src') } }]],
+  // The plugin looks for .js files only, and would warn of each TypeScript import.
+  plugins: [['module-resolver', { alias, loglevel: 'silent' }]],
 };

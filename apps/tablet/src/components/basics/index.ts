@@ -1,0 +1,6 @@
+export * from './Icon';
+export type { IconName } from './icons';
+export * from './Logo';
+export * from './Stack';
+export * from './Tappable';
+export * from './Text';

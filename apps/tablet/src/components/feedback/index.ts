@@ -1,0 +1,7 @@
+export * from './Avatar';
+export * from './Badge';
+export * from './EmptyState';
+export * from './Meter';
+export * from './Notice';
+export * from './Progress';
+export * from './ToastHost';

@@ -1,0 +1,110 @@
+import { RADIUS, SPACE } from '@bookcubby/design';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+import { useMeasuredWidth } from '@/responsive';
+import { themedStyles } from '@/theme';
+
+export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
+  items: readonly Item[];
+  render: (item: Item, index: number) => ReactElement;
+  /** These two scroll with the items. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A list of any length. It draws only what is on screen. */
+export function List<Item>({ items, render, header, footer, ...rest }: ListProps<Item>): ReactNode {
+  const styles = useStyles();
+  return (
+    <FlashList
+      data={items}
+      renderItem={({ item, index }) => render(item, index)}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+      keyboardShouldPersistTaps="handled"
+      // Left on, clearing a search would leave the list far down.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      {...rest}
+    />
+  );
+}
+
+/** A list whose rows together make one card. */
+export function CardList<Item>({ render, ...list }: ListProps<Item>): ReactNode {
+  const last = list.items.length - 1;
+  return (
+    <List
+      render={(item, index) => (
+        <CardSlice isFirst={index === 0} isLast={index === last}>
+          {render(item, index)}
+        </CardSlice>
+      )}
+      {...list}
+    />
+  );
+}
+
+interface SliceProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One row's share of a card's border. */
+export function CardSlice({ isFirst, isLast, children }: SliceProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>{children}</View>
+  );
+}
+
+interface GridProps<Item> extends Omit<ListProps<Item>, 'render'> {
+  /** The least width of a tile. As many columns as fit share out the rest. */
+  tileWidth: number;
+  render: (item: Item, width: number) => ReactElement;
+}
+
+export function Grid<Item>({ tileWidth, render, header, ...list }: GridProps<Item>): ReactNode {
+  const styles = useStyles();
+  const [width, onLayout] = useMeasuredWidth();
+  const columns = Math.max(1, Math.floor(width / (tileWidth + SPACE.lg)));
+  return (
+    <View onLayout={onLayout} style={styles.grid}>
+      {width > 0 && (
+        <List
+          numColumns={columns}
+          header={header && <View style={styles.gridHeader}>{header}</View>}
+          render={(item) => (
+            <View style={styles.cell}>{render(item, width / columns - SPACE.lg)}</View>
+          )}
+          {...list}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  content: { paddingBottom: SPACE.xl },
+  header: { paddingHorizontal: 1, paddingBottom: SPACE.md },
+  footer: { paddingTop: SPACE.lg },
+  slice: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  first: { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.lg,
+    borderBottomRightRadius: RADIUS.lg,
+  },
+  grid: { flex: 1, marginHorizontal: -SPACE.sm },
+  gridHeader: { paddingHorizontal: SPACE.sm - 1, paddingBottom: SPACE.xs },
+  cell: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.lg },
+}));

@@ -1,0 +1,45 @@
+import { SPACE } from '@bookcubby/design';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Inline, Stack, Text } from '@/components/basics';
+import { Button } from '@/components/controls';
+import { useWindowShape } from '@/responsive';
+
+interface Props {
+  title: string;
+  /** Shown as one line under the title. */
+  facts?: readonly (string | false)[];
+  actions?: ReactNode;
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+/** A screen inside a tab: a large title, a line of counts, its actions, then its content. */
+export function Page({ title, facts, actions, onBack, children }: Props): ReactNode {
+  const { gutter, isPhone } = useWindowShape();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Stack gap="md" grow style={{ paddingTop: top + gutter, paddingHorizontal: gutter }}>
+      <Inline gap="md" style={styles.header}>
+        {onBack && <Button label="Back" icon="back" iconOnly onPress={onBack} />}
+        <Stack gap="xs" grow>
+          <Text type={isPhone && onBack ? 'heading' : 'title'} role="heading" lines={1}>
+            {title}
+          </Text>
+          {facts && (
+            <Text type="overline" color="secondary" lines={2}>
+              {facts.filter(Boolean).join(' · ')}
+            </Text>
+          )}
+        </Stack>
+        <Inline>{actions}</Inline>
+      </Inline>
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginBottom: SPACE.xs },
+});

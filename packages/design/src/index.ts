@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './covers';
+export * from './measures';
+export * from './type';
