@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { Alert, Platform } from 'react-native';
 import { disk } from './support/disk';
 import { nativeError } from './support/nativeError';
 import { native } from './support/nativeModules';
@@ -86,6 +87,21 @@ describe('sharing', () => {
   test('a cancel gives false', async () => {
     native.RNShare.open.mockResolvedValue({ success: false, message: 'CANCELED' });
     expect(await share()).toBe(false);
+  });
+
+  test.each([
+    ['Yes', true],
+    ['No', false],
+  ])('when Android cannot tell, the teacher is asked: %s', async (answer, expected) => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    jest
+      .spyOn(Alert, 'alert')
+      .mockImplementation((title, message, buttons) =>
+        buttons.find(({ text }) => text === answer).onPress(),
+      );
+    native.RNShare.open.mockResolvedValue({ success: false, message: 'CANCELED' });
+
+    expect(await share().finally(() => platform.restore())).toBe(expected);
   });
 
   test('a failure in the share sheet rejects', async () => {

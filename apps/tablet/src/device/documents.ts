@@ -1,5 +1,6 @@
 import { CachesDirectoryPath, exists } from '@dr.pogodin/react-native-fs';
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import { Alert, Platform } from 'react-native';
 import Share from 'react-native-share';
 import type { Documents } from '@/ports';
 import { files } from './files';
@@ -36,6 +37,16 @@ async function copyIntoCache(uri: string): Promise<string> {
   }
 }
 
+/** On Android, an app that takes the file without answering looks the same as a cancel. */
+function askIfSent(): Promise<boolean> {
+  return new Promise((resolve) => {
+    Alert.alert('Did you send or save the file?', undefined, [
+      { text: 'No', onPress: () => resolve(false) },
+      { text: 'Yes', onPress: () => resolve(true) },
+    ]);
+  });
+}
+
 export const documents: Documents = {
   async pick() {
     try {
@@ -49,13 +60,12 @@ export const documents: Documents = {
     }
   },
 
-  // On Android, an app that takes the file without answering looks the same as a cancel.
   async share(path, mimeType) {
     const { success } = await Share.open({
       url: files.uri(path),
       type: mimeType,
       failOnCancel: false,
     });
-    return success;
+    return success || (Platform.OS === 'android' && askIfSent());
   },
 };

@@ -1,5 +1,6 @@
+import { loadAsync } from 'expo-font';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import type { System } from '@/ports';
 
@@ -12,6 +13,9 @@ function attempt(call: Promise<void>): void {
 
 export const system: System = {
   openSettings: () => attempt(Linking.openSettings()),
+  loadFonts: (files) => loadAsync(files),
   hideSplash: () => attempt(BootSplash.hide({ fade: true })),
+  setAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   buzz: (feeling) => attempt(notificationAsync(FEEDBACK[feeling])),
 };
