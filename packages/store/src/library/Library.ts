@@ -10,7 +10,7 @@ import {
   type Shelf,
   type Student,
 } from '@bookcubby/records';
-import { shelfLoads, sortByName, tallyNames, toCatalogEntry } from '@bookcubby/rules';
+import { compareKeys, shelfLoads, sortByName, tallyNames, toCatalogEntry } from '@bookcubby/rules';
 import type { CatalogEntry } from '@bookcubby/rules';
 import { TABLE_NAMES } from '../tables';
 import type { Changes, Contents, Records, Rows, TableName } from '../tables';
@@ -60,18 +60,26 @@ export class Library {
   readonly dismissalsOf = this.rows.dismissedSuggestions.indexBy((row) => row.bookId);
 
   readonly genres = derived(
-    () => this.rows.genres.all(),
-    (genres) => sortByName(genres, (genre) => genre.name),
+    () => [this.rows.genres.all()],
+    ([genres]) => sortByName(genres, (genre) => genre.name),
   );
   readonly shelves = derived(
-    () => this.rows.shelves.all(),
-    (shelves) => sortByName(shelves, (shelf) => shelf.code),
+    () => [this.rows.shelves.all()],
+    ([shelves]) => sortByName(shelves, (shelf) => shelf.code),
   );
   readonly students = derived(
-    () => this.rows.students.all(),
-    (all) => sortByName(all, (student) => student.displayName).filter(({ deleted }) => !deleted),
+    () => [this.rows.students.all()],
+    ([all]) => sortByName(all, (student) => student.displayName).filter(({ deleted }) => !deleted),
   );
-  readonly shelfLoads = derived(() => this.catalog(), shelfLoads);
+  /** The longest due comes first. */
+  readonly loans = derived(
+    () => [this.rows.loans.all(), this.rows.books.all(), this.rows.students.all()],
+    ([loans]) => [...loans].sort(byDueDate).map((loan) => this.detailsOf(loan)),
+  );
+  readonly shelfLoads = derived(
+    () => [this.catalog()],
+    ([entries]) => shelfLoads(entries),
+  );
   readonly tags = this.termsIn('tags');
   readonly authors = this.termsIn('authors');
 
@@ -122,7 +130,7 @@ export class Library {
     return this.copiesOf(bookId)
       .flatMap((copy) => this.unreturnedLoansOf(copy.id))
       .filter((loan) => loan.status === status)
-      .sort((a, b) => Date.parse(a.dueDate) - Date.parse(b.dueDate))
+      .sort(byDueDate)
       .map((loan) => this.detailsOf(loan));
   }
 
@@ -159,8 +167,12 @@ export class Library {
 
   private termsIn(field: 'tags' | 'authors') {
     return derived(
-      () => this.rows.books.all(),
-      (books) => tallyNames(books.flatMap((book) => (book.deleted ? [] : book[field]))),
+      () => [this.rows.books.all()],
+      ([books]) => tallyNames(books.flatMap((book) => (book.deleted ? [] : book[field]))),
     );
   }
+}
+
+function byDueDate(a: Loan, b: Loan): number {
+  return compareKeys(a.dueDate, b.dueDate) || compareKeys(a.checkedOutAt, b.checkedOutAt);
 }

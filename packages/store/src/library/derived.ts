@@ -1,12 +1,14 @@
-/** A value worked out when first asked for, and again only once its source is another object. */
-export function derived<Source, Value>(
-  readSource: () => Source,
-  compute: (source: Source) => Value,
+/** A value worked out when first asked for, and again only once a source is another object. */
+export function derived<const Sources extends readonly unknown[], Value>(
+  readSources: () => Sources,
+  compute: (sources: Sources) => Value,
 ): () => Value {
-  let last: { source: Source; value: Value } | undefined;
+  let last: { sources: Sources; value: Value } | undefined;
   return () => {
-    const source = readSource();
-    if (!last || last.source !== source) last = { source, value: compute(source) };
+    const sources = readSources();
+    if (!last?.sources.every((source, i) => source === sources[i])) {
+      last = { sources, value: compute(sources) };
+    }
     return last.value;
   };
 }
