@@ -1,0 +1,49 @@
+import { SPACE } from '@bookcubby/design';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Notice, Stack } from '@/components';
+import { useIsHandedOver, useLoansOfBook, useStore } from '@/data';
+import { announce } from '@/state/toast';
+import { HolderLine } from '@/widgets/loans/HolderLine';
+import { takeCopyBack } from '@/widgets/loans/returnLoan';
+
+/** The book is in a child's hand, so some record is behind. One tap puts it right. */
+export function NoCopyIn({ bookId }: { bookId: string }): ReactNode {
+  const store = useStore();
+  const isHandedOver = useIsHandedOver();
+  const out = useLoansOfBook(bookId, 'Open');
+  const lost = useLoansOfBook(bookId, 'Lost');
+  const loans = isHandedOver ? [] : [...out, ...lost];
+  const advice = loans.length
+    ? 'If you have it in hand, say whose copy it was.'
+    : 'Every copy is retired. Bring one back on the book’s page.';
+
+  return (
+    <Stack>
+      <Stack style={styles.notice}>
+        <Notice
+          tone="warning"
+          title={out.length ? 'All copies out' : 'No copy to lend'}
+          detail={isHandedOver ? 'Please ask your teacher.' : advice}
+        />
+      </Stack>
+      {loans.map((details) => (
+        <HolderLine
+          key={details.loan.id}
+          details={details}
+          action={details.loan.status === 'Lost' ? 'Found, lend it' : 'Return and lend'}
+          onAction={() =>
+            announce(
+              takeCopyBack(store, details.loan),
+              `Returned from ${details.student.displayName} and ready to lend`,
+            )
+          }
+        />
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.sm },
+});

@@ -1,0 +1,53 @@
+import type { Book } from '@bookcubby/records';
+import { listed, quoted } from '@bookcubby/rules';
+import { whyBookStays } from '@bookcubby/store';
+import type { ReactNode } from 'react';
+import { ConfirmDialog, MessageDialog } from '@/components';
+import { useStore } from '@/data';
+import { stopSelecting } from '@/state/bookSelection';
+import { showFailure, showToast } from '@/state/toast';
+import { theseBooks } from '@/widgets/books/wording';
+
+const MOST_NAMED = 12;
+
+function whyKept(kept: readonly Book[]): string {
+  if (!kept.length) return '';
+  const titles = kept.map((book) => quoted(book.title));
+  return `Kept because a copy is checked out: ${listed(titles, MOST_NAMED)}.`;
+}
+
+export function BulkDeleteDialog(props: {
+  books: readonly Book[];
+  onClose: () => void;
+}): ReactNode {
+  const { books, onClose } = props;
+  const store = useStore();
+  const isKept = (book: Book): boolean => whyBookStays(store.library, book.id) !== null;
+  const going = books.filter((book) => !isKept(book));
+  const keptNote = whyKept(books.filter(isKept));
+
+  async function deleteBooks(): Promise<void> {
+    await store.deleteBooks(going.map((book) => book.id));
+    showToast(`${theseBooks(going)} deleted. ${keptNote}`.trim());
+    stopSelecting();
+  }
+
+  if (!going.length) {
+    return (
+      <MessageDialog
+        title={`${theseBooks(books)} can’t be deleted yet`}
+        message={keptNote}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <ConfirmDialog
+      title={`Delete ${theseBooks(going)}?`}
+      message={`Copies and covers go too, and this can’t be undone. Students’ past loans keep their titles. ${keptNote}`}
+      confirmLabel="Delete"
+      onConfirm={() => deleteBooks().catch(showFailure)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { SPACE } from '@bookcubby/design';
+import type { ShelfSuggestion } from '@bookcubby/rules';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badge, Button, Icon, Inline } from '@/components';
+import { useEntry, useGenre, useShelf } from '@/data';
+import { BookLine } from '@/widgets/books/BookLine';
+import { Cover } from '@/widgets/books/Cover';
+import { useSuggestionActions } from './useSuggestionActions';
+
+const REASONS: Record<ShelfSuggestion['reason'], (genre: string, from: string) => string> = {
+  Unshelved: (genre) => `${genre}, and not on a shelf yet`,
+  GenreMismatch: (genre, from) => `${genre}, which ${from} is not for`,
+  OverCapacity: (_, from) => `One of the newest on ${from}, which is too full`,
+};
+
+export function SuggestionRow({ suggestion }: { suggestion: ShelfSuggestion }): ReactNode {
+  const { apply, dismiss } = useSuggestionActions();
+  const book = useEntry(suggestion.bookId)?.book;
+  const genre = useGenre(book?.genreId);
+  const from = useShelf(suggestion.fromShelfId)?.code ?? 'No shelf';
+  const to = useShelf(suggestion.toShelfId)?.code;
+  if (!book || !genre || !to) return null;
+  return (
+    <BookLine
+      book={book}
+      picture={<Cover book={book} width={48} />}
+      detail={REASONS[suggestion.reason](genre.name, from)}
+      extra={
+        <Inline wrap gap="xs" style={styles.move}>
+          <Badge label={from} mono />
+          <Icon name="arrow" size={16} color="secondary" />
+          <Badge label={to} tone="accent" mono />
+          {suggestion.overfills && <Badge label="No room there" tone="warning" />}
+        </Inline>
+      }
+      actionsWrap
+      actions={
+        <>
+          <Button
+            label="Dismiss"
+            spokenLabel={`Dismiss ${book.title}`}
+            variant="plain"
+            onPress={() => dismiss([suggestion])}
+          />
+          <Button
+            label="Apply"
+            spokenLabel={`Apply: move ${book.title} to ${to}`}
+            onPress={() => apply([suggestion])}
+          />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  move: { marginTop: SPACE.xs },
+});

@@ -1,0 +1,40 @@
+import { useState, type ReactNode } from 'react';
+import { EmptyState, Task, TaskPane } from '@/components';
+import { ImportPanes } from '@/features/sheets/ImportPanes';
+import { useWorkbook } from '@/features/sheets/useWorkbook';
+import type { ScreenProps } from '@/navigation/routes';
+import type { PickedFile } from '@/ports';
+import { messageOf } from '@/state/toast';
+import { AnotherFileButton } from '@/widgets/files/AnotherFileButton';
+import { LeaveButton } from '@/widgets/LeaveButton';
+
+export function ImportBooksScreen({ route: { params } }: ScreenProps<'ImportBooks'>): ReactNode {
+  return (
+    <Task>
+      <ImportFile key={params.file.path} file={params.file} />
+    </Task>
+  );
+}
+
+function ImportFile({ file }: { file: PickedFile }): ReactNode {
+  const [encoding, setEncoding] = useState<string>();
+  const { data: workbook, error } = useWorkbook(file, encoding);
+  if (workbook)
+    return <ImportPanes fileName={file.name} workbook={workbook} onEncoding={setEncoding} />;
+  return (
+    <TaskPane title="Import Books" actions={<LeaveButton label="Cancel" />}>
+      {error ? (
+        <EmptyState
+          icon="alert"
+          tone="danger"
+          title="This file can’t be imported"
+          message={messageOf(error)}
+        >
+          <AnotherFileButton screen="ImportBooks" />
+        </EmptyState>
+      ) : (
+        <EmptyState icon="spreadsheet" title="Reading the file" message={file.name} />
+      )}
+    </TaskPane>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { DetailPage } from '@/components';
+import { useStudent } from '@/data';
+import { StudentDetail } from '@/features/students/StudentDetail';
+import type { ScreenProps } from '@/navigation/routes';
+import { Gone } from '@/widgets/Gone';
+
+export function StudentDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'StudentDetail'>): ReactNode {
+  const student = useStudent(route.params.studentId);
+  if (!student) return <Gone />;
+  return (
+    <DetailPage label="Student Detail" onBack={() => navigation.goBack()}>
+      <StudentDetail student={student} />
+    </DetailPage>
+  );
+}
