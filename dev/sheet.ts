@@ -33,7 +33,7 @@ async function main(): Promise<void> {
   });
   if (positionals.length !== 1) throw new Error('Usage: npm run -s sheet -- [--roster] FILE');
   // npm runs scripts from the project's root, and keeps the caller's folder in INIT_CWD.
-  const file = path.resolve(process.env.INIT_CWD ?? '', positionals[0]!);
+  const file = path.resolve(String(process.env.INIT_CWD ?? ''), positionals[0]!);
   checkSheetSize((await stat(file)).size);
   const workbook = await readWorkbook(await readFile(file));
   const preview = values.roster ? readRoster(workbook.sheets[0]!) : previewBooks(workbook);
