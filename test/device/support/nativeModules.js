@@ -7,7 +7,7 @@ export const native = {
   RNBootSplash: { hide: jest.fn() },
   RNCImageCropPicker: { openCropper: jest.fn(), clean: jest.fn() },
   RNDocumentPicker: { pick: jest.fn(), keepLocalCopy: jest.fn() },
-  RNShare: { open: jest.fn() },
+  RNShare: { open: jest.fn(), isBase64File: jest.fn() },
 };
 
 for (const [name, methods] of Object.entries(native)) {
