@@ -25,8 +25,8 @@ export const MOST_BYTES = {
   value: 2_000_000,
 };
 
-/** How much of the file one call reads or writes. */
-export const PIECE_BYTES = 256 * 1024;
+/** How much of the file one call reads or writes. Larger pieces linger as garbage. */
+export const PIECE_BYTES = 64 * 1024;
 
 export const headerSchema = z.object({
   format: z.literal(FORMAT),
