@@ -1,6 +1,7 @@
 import type { CatalogEntry } from './catalogEntry';
 import { fold, foldedWords, hasEveryWord } from './fold';
 import { bareCode, parseIsbn } from './isbn';
+import { JoinedTexts } from './JoinedTexts';
 import { sortByRank } from './ordering';
 import { titleKey, withoutArticle } from './sortKeys';
 
@@ -14,6 +15,15 @@ function isbnPart(text: string): string | null {
   return code.length > 13 ? parseIsbn(code) : code;
 }
 
+/** A list is replaced and never altered, so its texts are joined once for all its keystrokes. */
+const joinedTexts = new WeakMap<readonly CatalogEntry[], JoinedTexts<CatalogEntry>>();
+
+function textsOf(entries: readonly CatalogEntry[]): JoinedTexts<CatalogEntry> {
+  const texts = joinedTexts.get(entries) ?? new JoinedTexts(entries, (entry) => entry.foldedText);
+  joinedTexts.set(entries, texts);
+  return texts;
+}
+
 /** The books whose title, authors, tags or ISBN hold every word typed, in the order given. */
 export function searchCatalog(
   entries: readonly CatalogEntry[],
@@ -24,8 +34,11 @@ export function searchCatalog(
   const words = foldedWords(query).sort((a, b) => b.length - a.length);
   return words.reduce((found, word) => {
     const code = wholeCode ?? isbnPart(word);
-    return code
-      ? found.filter((entry) => entry.foldedText.includes(word) || entry.isbns.includes(code))
+    if (code) {
+      return found.filter((entry) => entry.foldedText.includes(word) || entry.isbns.includes(code));
+    }
+    return found === entries
+      ? textsOf(entries).holding(word)
       : found.filter((entry) => entry.foldedText.includes(word));
   }, entries);
 }
