@@ -23,55 +23,88 @@ export interface ShelfReview {
   copiesAfter: ReadonlyMap<string, number>;
 }
 
+/** A shelf as it would be after the moves proposed so far. */
+interface Place {
+  readonly shelf: Shelf;
+  copies: number;
+  room: number;
+}
+
+const NOWHERE: readonly Place[] = [];
+
 /** The moves proposed so far, and the room that they would leave on each shelf. */
-class Plan implements ShelfReview {
-  readonly suggestions: ShelfSuggestion[] = [];
-  readonly copiesAfter: Map<string, number>;
+class Plan {
+  /** In order of code. */
+  readonly places: readonly Place[];
+  private readonly suggestions: ShelfSuggestion[] = [];
+  private readonly byShelfId = new Map<string | null, Place>();
+  private readonly byGenreId = new Map<string | null, Place[]>();
 
   constructor(entries: readonly CatalogEntry[], shelves: readonly Shelf[]) {
     const loads = shelfLoads(entries);
-    this.copiesAfter = new Map(shelves.map(({ id }) => [id, loads.get(id)?.copies ?? 0]));
+    this.places = sortByName(shelves, (shelf) => shelf.code).map((shelf) => {
+      const copies = loads.get(shelf.id)?.copies ?? 0;
+      return { shelf, copies, room: (shelf.capacity ?? Infinity) - copies };
+    });
+    for (const place of this.places) {
+      this.byShelfId.set(place.shelf.id, place);
+      for (const id of place.shelf.genreIds) {
+        this.byGenreId.set(id, (this.byGenreId.get(id) ?? []).concat(place));
+      }
+    }
   }
 
-  room(shelf: Shelf): number {
-    return (shelf.capacity ?? Infinity) - this.copiesAfter.get(shelf.id)!;
+  /** The shelves that list a book's genre, in order of code. */
+  homesOf({ book }: CatalogEntry): readonly Place[] {
+    return this.byGenreId.get(book.genreId) ?? NOWHERE;
   }
 
-  roomiest(shelves: readonly Shelf[]): Shelf {
-    return shelves.reduce((best, shelf) => (this.room(shelf) > this.room(best) ? shelf : best));
+  isHome({ book: { genreId } }: CatalogEntry, shelfId: string | null): boolean {
+    return !!genreId && !!this.byShelfId.get(shelfId)?.shelf.genreIds.includes(genreId);
   }
 
   takeDown({ book, circulating }: CatalogEntry): void {
-    if (book.shelfId) this.count(book.shelfId, -circulating);
+    const place = this.byShelfId.get(book.shelfId);
+    if (place) count(place, -circulating);
   }
 
   putOn(
-    shelf: Shelf,
+    place: Place,
     { book, circulating }: CatalogEntry,
     reason: ShelfSuggestion['reason'],
   ): void {
-    this.count(shelf.id, circulating);
+    count(place, circulating);
     this.suggestions.push({
       bookId: book.id,
       fromShelfId: book.shelfId,
-      toShelfId: shelf.id,
+      toShelfId: place.shelf.id,
       reason,
-      overfills: this.room(shelf) < 0,
+      overfills: place.room < 0,
     });
   }
 
-  private count(shelfId: string, copies: number): void {
-    this.copiesAfter.set(shelfId, this.copiesAfter.get(shelfId)! + copies);
+  toReview(): ShelfReview {
+    const copiesAfter = new Map(this.places.map(({ shelf, copies }) => [shelf.id, copies]));
+    return { suggestions: this.suggestions, copiesAfter };
   }
 }
 
-/** Gives the shelves that list a book's genre, in order of code. */
-function homesAmong(shelves: readonly Shelf[]): (entry: CatalogEntry) => readonly Shelf[] {
-  const byGenre = new Map<string | null, Shelf[]>();
-  for (const shelf of shelves) {
-    for (const id of shelf.genreIds) byGenre.set(id, [...(byGenre.get(id) ?? []), shelf]);
+function count(place: Place, copies: number): void {
+  place.copies += copies;
+  place.room -= copies;
+}
+
+/** Of equals, the first. */
+function roomiest(places: readonly Place[], except?: Place): Place | undefined {
+  let best: Place | undefined;
+  let mostRoom = -Infinity;
+  for (let i = 0; i < places.length; i++) {
+    const place = places[i]!;
+    if (place.room <= mostRoom || place === except) continue;
+    best = place;
+    mostRoom = place.room;
   }
-  return ({ book }) => byGenre.get(book.genreId) ?? [];
+  return best;
 }
 
 /** Gives a test for whether a dismissal still holds. It lapses as its thirtieth day begins. */
@@ -82,42 +115,38 @@ export function holdsOn(today: string): (dismissal: DismissedSuggestion) => bool
 
 export function reviewShelves(
   entries: readonly CatalogEntry[],
-  allShelves: readonly Shelf[],
+  shelves: readonly Shelf[],
   dismissals: readonly DismissedSuggestion[],
   today: string,
 ): ShelfReview {
-  const shelves = sortByName(allShelves, (shelf) => shelf.code);
   const plan = new Plan(entries, shelves);
-  const homesOf = homesAmong(shelves);
-  const isHome = (entry: CatalogEntry, shelfId: string | null): boolean =>
-    homesOf(entry).some((shelf) => shelf.id === shelfId);
 
   // "Leave this book" covers all of its genre's shelves, or the next one would be offered at once.
   const dismissed = groupBy(dismissals.filter(holdsOn(today)), ({ bookId }) => bookId);
   const isDismissed = (entry: CatalogEntry): boolean =>
-    dismissed.get(entry.book.id)?.some(({ toShelfId }) => isHome(entry, toShelfId)) ?? false;
+    dismissed.get(entry.book.id)?.some(({ toShelfId }) => plan.isHome(entry, toShelfId)) ?? false;
 
   const misplaced = entries.filter(
-    (entry) => homesOf(entry).length && !isHome(entry, entry.book.shelfId) && !isDismissed(entry),
+    (entry) =>
+      !plan.isHome(entry, entry.book.shelfId) && plan.homesOf(entry).length && !isDismissed(entry),
   );
   for (const entry of misplaced) plan.takeDown(entry);
-  const crowded = shelves
-    .map((shelf) => ({ shelf, excess: -plan.room(shelf) }))
+  const crowded = plan.places
+    .map((place) => ({ place, excess: -place.room }))
     .filter(({ excess }) => excess > 0);
   for (const entry of misplaced) {
     const reason = entry.book.shelfId ? 'GenreMismatch' : 'Unshelved';
-    plan.putOn(plan.roomiest(homesOf(entry)), entry, reason);
+    plan.putOn(roomiest(plan.homesOf(entry))!, entry, reason);
   }
 
   const byShelf = groupBy(crowded.length ? entries : [], ({ book }) => book.shelfId);
-  for (const { shelf, excess } of crowded) {
+  for (const { place, excess } of crowded) {
     let toMove = excess;
-    for (const entry of byShelf.get(shelf.id)!.sort(CATALOG_ORDERS.added)) {
+    for (const entry of byShelf.get(place.shelf.id)!.sort(CATALOG_ORDERS.added)) {
       if (toMove <= 0) break;
-      const others = homesOf(entry).filter((home) => home !== shelf);
-      if (!entry.circulating || !others.length || !isHome(entry, shelf.id)) continue;
-      const target = plan.roomiest(others);
-      if (plan.room(target) < entry.circulating) continue;
+      if (!entry.circulating || !plan.isHome(entry, place.shelf.id)) continue;
+      const target = roomiest(plan.homesOf(entry), place);
+      if (!target || target.room < entry.circulating) continue;
       // A dismissed move still counts: the teacher has accepted that much crowding.
       toMove -= entry.circulating;
       if (isDismissed(entry)) continue;
@@ -125,5 +154,5 @@ export function reviewShelves(
       plan.putOn(target, entry, 'OverCapacity');
     }
   }
-  return { suggestions: plan.suggestions, copiesAfter: plan.copiesAfter };
+  return plan.toReview();
 }
