@@ -11,6 +11,7 @@ import {
   withoutCatalogPunctuation,
   withoutCatalogSlash,
 } from '../cells/title';
+import { remembered } from '../remembered';
 import type { Row, Warn } from '../sheet';
 import { sample } from '../tally';
 import { shelfFinder } from './shelfFinder';
@@ -49,10 +50,9 @@ function authorsReader(table: Table): Reader<string[]> {
   const commasPartPeople = listsPeopleWithCommas(
     sample(cells.filter((cell) => cell.includes(','))),
   );
+  const authorsIn = remembered((cell) => readAuthors(cell, commasPartPeople));
   return (row, warn) => {
-    const whole = table
-      .cells(row, 'authors')
-      .flatMap((cell) => readAuthors(cell, commasPartPeople));
+    const whole = table.cells(row, 'authors').flatMap(authorsIn);
     const parts = [table.cell(row, 'authorFirst'), table.cell(row, 'authorLast')]
       .filter((part) => !isPlaceholder(part))
       .map(tidy);
@@ -86,8 +86,9 @@ export function rowReader(table: Table, shelves: readonly Shelf[]): Reader<Liste
   const titleOf = titleReader(table);
   const authorsOf = authorsReader(table);
   const shelfOf = shelfReader(table, shelves);
+  const genresIn = remembered(readGenres);
   return (row, warn) => {
-    const genres = fitNames(readGenres(table.cell(row, 'genre')), 'genre', warn);
+    const genres = fitNames(genresIn(table.cell(row, 'genre')), 'genre', warn);
     const tags = table.cells(row, 'tags').flatMap(readTags);
     const level = readLevel(table.cell(row, 'level'), table.layout.levelScale, warn);
     return {

@@ -1,4 +1,5 @@
 import { tidy } from '@bookcubby/records';
+import { remembered } from '../remembered';
 import { isPlaceholder, quote } from './text';
 
 export type ListReader = (cell: string) => string[];
@@ -27,9 +28,10 @@ export function readList(cell: string, readPart: ListReader): string[] {
 }
 
 /** Writes items so that `read` gives them back, quoting those that it would split or change. */
-export function writeList(list: readonly string[], read: ListReader): string {
+export function listWriter(read: ListReader): (list: readonly string[]) => string {
   const survives = (item: string): boolean => !item.startsWith('"') && read(item)[0] === item;
-  return list.map((item) => (survives(item) ? item : quote(item))).join('; ');
+  const write = remembered((item) => (survives(item) ? item : quote(item)));
+  return (list) => list.map(write).join('; ');
 }
 
 export function readGenres(cell: string): string[] {
