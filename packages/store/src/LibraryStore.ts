@@ -22,6 +22,7 @@ import * as suggestions from './operations/suggestions';
 import * as terms from './operations/terms';
 import type { Clock, Files, IdSource } from './ports';
 import { saveBookWithCover, type CoverChange, type SavedBook } from './saveBookWithCover';
+import { stage } from './stage';
 import type { Checkpoint, Tables } from './tables';
 import { sweepFiles, type Workings } from './workings';
 
@@ -118,7 +119,10 @@ export class LibraryStore {
   }
 
   importBooks(listed: readonly ListedBook[], checkpoint?: Checkpoint): Promise<Done<Book[]>> {
-    return this.ledger.write((draft) => importBooks(draft, listed), checkpoint);
+    return this.ledger.write(
+      (draft) => importBooks(draft, listed, stage(checkpoint, 0, 0.5)),
+      stage(checkpoint, 0.5, 1),
+    );
   }
 
   async deleteStudent(studentId: string): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Book } from '@bookcubby/records';
 import { explainFullDisk } from '../errors';
+import { stage } from '../stage';
 import type { Checkpoint } from '../tables';
 import type { Workings } from '../workings';
 import { COVERS, coverSchema } from './format';
@@ -47,10 +48,6 @@ export function importAll(
     }
     await ledger.scrub();
   });
-}
-
-function stage(checkpoint: Checkpoint | undefined, from: number, to: number): Checkpoint {
-  return (fraction) => checkpoint?.(from + fraction * (to - from));
 }
 
 /** Writes each cover under a name of our own making, and gives the books with those names. */

@@ -1,13 +1,20 @@
 import { bookInputSchema, nameKey, tidy, type Book, type ListedBook } from '@bookcubby/records';
 import type { Draft } from '../Draft';
 import { validated } from '../errors';
+import type { Checkpoint } from '../tables';
 import { checkIsbn, newBook } from './books';
 import { putNewCopies } from './copies';
 import { ensureGenre } from './genres';
 import { saveShelf } from './shelves';
 
+const BOOKS_PER_CHECKPOINT = 200;
+
 /** Adds a spreadsheet's books, with any genres and shelves that they name. */
-export function importBooks(draft: Draft, listedBooks: readonly ListedBook[]): Book[] {
+export async function importBooks(
+  draft: Draft,
+  listedBooks: readonly ListedBook[],
+  checkpoint: Checkpoint,
+): Promise<Book[]> {
   const { library } = draft;
   const genreIds = new Map<string, string>();
   const shelfIds = new Map<string, string>();
@@ -19,7 +26,7 @@ export function importBooks(draft: Draft, listedBooks: readonly ListedBook[]): B
     return true;
   };
 
-  return listedBooks.filter(isNew).map(({ genre, shelf, ...listed }) => {
+  const add = ({ genre, shelf, ...listed }: ListedBook): Book => {
     const genreId = genre && idFor(genreIds, genre, () => ensureGenre(draft, genre));
     const shelfId =
       shelf &&
@@ -35,7 +42,14 @@ export function importBooks(draft: Draft, listedBooks: readonly ListedBook[]): B
     if (book.isbn13) checkIsbn(library, book.id, book.isbn13);
     putNewCopies(draft, book.id, copies);
     return book;
-  });
+  };
+
+  const books: Book[] = [];
+  for (const [index, listed] of listedBooks.entries()) {
+    if (index % BOOKS_PER_CHECKPOINT === 0) await checkpoint(index / listedBooks.length);
+    if (isNew(listed)) books.push(add(listed));
+  }
+  return books;
 }
 
 /** The library does not show a draft's own new rows, so they are remembered here by name. */
