@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createStore } from 'idb-keyval';
 import { App } from '@/App';
 import type { Ports } from '@/ports';
+import { teachBrowserManners } from './preview/browserManners';
 import { fillSampleClassroom } from './sample/fillSampleClassroom';
 import { CalendarDialog } from './standIns/CalendarDialog';
 import { controls } from './standIns/controls';
@@ -9,7 +10,7 @@ import { browserDatabase } from './standIns/database';
 import { browserDocuments } from './standIns/documents';
 import { BrowserFiles } from './standIns/BrowserFiles';
 import { browserPhotos } from './standIns/photos';
-import { webcamScanner } from './standIns/scanner';
+import { loadDecoder, webcamScanner } from './standIns/scanner';
 import { browserSystem } from './standIns/system';
 
 /** The whole database is saved at once, so a second tab would overwrite the first one's work. */
@@ -38,8 +39,10 @@ async function start(): Promise<void> {
     DatePicker: CalendarDialog,
     system: browserSystem,
   };
+  await loadDecoder();
   if (sample !== null) await fillSampleClassroom(ports, { withExtremes: sample === 'extremes' });
 
+  teachBrowserManners();
   Object.assign(window, { bookcubby: controls });
   registerRootComponent(() => <App ports={ports} />);
 }

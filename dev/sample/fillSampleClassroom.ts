@@ -81,7 +81,7 @@ async function addBooks(store: LibraryStore): Promise<void> {
         tags: listOf(tags),
         readingLevel: Number(level),
         copies: Number(copies),
-        isbn13: index % 9 === 8 ? null : sampleIsbn(title),
+        isbn13: index % 12 === 8 ? null : sampleIsbn(title),
         shelf: SAMPLE_SHELVES.find(isItsShelf) ?? null,
         notes: '',
       };

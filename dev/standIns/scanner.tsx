@@ -6,8 +6,10 @@ import { controls, listenForCodes } from './controls';
 
 const FRAME_MS = 100;
 
-// By default it would fetch its decoder from a public server.
-prepareZXingModule({ overrides: { locateFile: () => readerWasm } });
+/** By default the decoder would be fetched from a public server, and only when first needed. */
+export function loadDecoder(): Promise<unknown> {
+  return prepareZXingModule({ overrides: { locateFile: () => readerWasm }, fireImmediately: true });
+}
 
 async function codesIn(video: HTMLVideoElement | null): Promise<string[]> {
   if (!video?.videoWidth) return [];

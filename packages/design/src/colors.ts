@@ -26,6 +26,8 @@ const light = {
   onFill: '#FFFFFF',
   accent: '#6B26D9',
   accentTint: '#EDE5FA',
+  /** A tint that still shows on a tinted row. */
+  accentVeil: 'rgba(136, 82, 224, 0.16)',
   good: '#17723B',
   goodTint: '#E0F3E6',
   warning: '#8A5700',

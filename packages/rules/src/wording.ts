@@ -10,8 +10,14 @@ export function counted(count: number, one: string, many = `${one}s`): string {
   return `${formatCount(count)} ${count === 1 ? one : many}`;
 }
 
+const LONGEST_QUOTE = 48;
+
+/** A long title is cut short, so that the sentence around it still fits its dialog or toast. */
 export function quoted(title: string): string {
-  return `“${title}”`;
+  const letters = [...title];
+  return letters.length > LONGEST_QUOTE
+    ? `“${letters.slice(0, LONGEST_QUOTE).join('').trim()}…”`
+    : `“${title}”`;
 }
 
 /** "A, B and C", or "A, B, C and 4 more" past `most`. */

@@ -8,6 +8,7 @@ import { themedStyles } from '@/theme';
 
 interface Props {
   label: string;
+  spokenLabel?: string;
   onPress: OnPress;
   /** A toggle is on or off, a menu opens choices, and an action just happens. */
   kind?: 'toggle' | 'menu' | 'action';
@@ -24,6 +25,7 @@ export function Chip(props: Props): ReactNode {
   const leadingIcon = kind === 'toggle' && active ? 'check' : icon;
   return (
     <Tappable
+      aria-label={props.spokenLabel}
       onPress={onPress}
       disabled={disabled}
       style={styles.touchArea}

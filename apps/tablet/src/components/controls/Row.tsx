@@ -10,6 +10,7 @@ export interface RowProps {
   picture: ReactNode;
   title: string;
   detail?: string;
+  detailLines?: number;
   /** Goes under the detail. */
   extra?: ReactNode;
   /** Facts at the end of the row, which are part of what is tapped. */
@@ -44,11 +45,11 @@ export function Row(props: RowProps): ReactNode {
       {checked !== undefined && <CheckMark checked={checked} />}
       {picture}
       <View style={styles.words}>
-        <Text type="strong" lines={1}>
+        <Text type="strong" lines={2}>
           {title}
         </Text>
         {detail ? (
-          <Text type="small" color="secondary" lines={1}>
+          <Text type="small" color="secondary" lines={props.detailLines ?? 1}>
             {detail}
           </Text>
         ) : null}

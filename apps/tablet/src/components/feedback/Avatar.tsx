@@ -27,7 +27,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.round,
-    backgroundColor: colors.accentTint,
+    backgroundColor: colors.accentVeil,
   },
   large: { width: 64, height: 64 },
 }));

@@ -1,4 +1,4 @@
-import { SPACE } from '@bookcubby/design';
+import { HEIGHT, SPACE } from '@bookcubby/design';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,22 +19,26 @@ interface Props {
 export function Page({ title, facts, actions, onBack, children }: Props): ReactNode {
   const { gutter, isPhone } = useWindowShape();
   const { top } = useSafeAreaInsets();
+  const factLine = facts && (
+    <Text type="overline" color="secondary" lines={isPhone ? 2 : 1}>
+      {facts.filter(Boolean).join(' · ')}
+    </Text>
+  );
   return (
     <Stack gap="md" grow style={{ paddingTop: top + gutter, paddingHorizontal: gutter }}>
-      <Inline gap="md" style={styles.header}>
-        {onBack && <Button label="Back" icon="back" iconOnly onPress={onBack} />}
-        <Stack gap="xs" grow>
-          <Text type={isPhone && onBack ? 'heading' : 'title'} role="heading" lines={1}>
-            {title}
-          </Text>
-          {facts && (
-            <Text type="overline" color="secondary" lines={2}>
-              {facts.filter(Boolean).join(' · ')}
+      <Stack gap={onBack ? 'sm' : 'xs'} style={!isPhone && styles.header}>
+        <Inline gap="md" style={styles.titleRow}>
+          {onBack && <Button label="Back" icon="back" iconOnly onPress={onBack} />}
+          <Stack gap="xs" grow>
+            <Text type={isPhone && onBack ? 'heading' : 'title'} role="heading" lines={1}>
+              {title}
             </Text>
-          )}
-        </Stack>
-        <Inline>{actions}</Inline>
-      </Inline>
+            {!isPhone && factLine}
+          </Stack>
+          <Inline>{actions}</Inline>
+        </Inline>
+        {isPhone && factLine}
+      </Stack>
       {children}
     </Stack>
   );
@@ -42,4 +46,5 @@ export function Page({ title, facts, actions, onBack, children }: Props): ReactN
 
 const styles = StyleSheet.create({
   header: { marginBottom: SPACE.xs },
+  titleRow: { minHeight: HEIGHT.control },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from '@/components/controls';
 import { Dialog } from './Dialog';
-import { useCloseThen } from './Overlay';
+import { useCloseThen } from './OverlayContent';
 
 interface MessageProps {
   title: string;

@@ -1,10 +1,10 @@
 import { RADIUS, SPACE, WIDTH } from '@bookcubby/design';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Inline, Text } from '@/components/basics';
 import { themedStyles } from '@/theme';
-import { Overlay } from './Overlay';
+import { OverlayContent } from './OverlayContent';
 
 interface Props {
   title: string;
@@ -19,24 +19,31 @@ export function Dialog({ title, message, actions, onClose, children }: Props): R
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Modal
+      aria-label={title}
+      onRequestClose={onClose}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <View
           style={[styles.dialog, { marginTop: top + SPACE.lg, marginBottom: bottom + SPACE.lg }]}
         >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Text type="subheading" role="heading" lines={3}>
+            <Text type="subheading" role="heading">
               {title}
             </Text>
             {message ? <Text color="secondary">{message}</Text> : null}
             {children}
           </ScrollView>
           <Inline wrap style={styles.actions}>
-            {actions}
+            <OverlayContent onClose={onClose}>{actions}</OverlayContent>
           </Inline>
         </View>
       </KeyboardAvoidingView>
-    </Overlay>
+    </Modal>
   );
 }
 

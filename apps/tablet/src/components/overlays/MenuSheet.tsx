@@ -2,7 +2,7 @@ import { SPACE } from '@bookcubby/design';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Line, type LineProps } from '@/components/controls';
-import { useCloseThen } from './Overlay';
+import { useCloseThen } from './OverlayContent';
 import { Sheet, type SheetProps } from './Sheet';
 
 export function MenuSheet({ children, ...sheet }: SheetProps & { children: ReactNode }): ReactNode {

@@ -1,11 +1,10 @@
 import { RADIUS, SPACE, WIDTH } from '@bookcubby/design';
 import { useEffect, useRef, type ReactNode } from 'react';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Inline, Stack, Text } from '@/components/basics';
 import { Button } from '@/components/controls';
 import { themedStyles, useTheme } from '@/theme';
-import { Overlay } from './Overlay';
+import { OverlayContent } from './OverlayContent';
 
 export interface SheetProps {
   title: string;
@@ -18,21 +17,7 @@ const BRISK = { stiffness: 900, damping: 60, mass: 1, overshootClamping: true };
 const TOUCH_ONLY = { accessible: false, tabIndex: -1, 'aria-hidden': true } as const;
 
 export function Sheet(props: SheetProps & { children: ReactNode }): ReactNode {
-  return (
-    <Overlay label={props.title} onClose={props.onClose}>
-      <GestureHandlerRootView>
-        <RisingPanel {...props} />
-      </GestureHandlerRootView>
-    </Overlay>
-  );
-}
-
-function RisingPanel({
-  title,
-  detail,
-  onClose,
-  children,
-}: SheetProps & { children: ReactNode }): ReactNode {
+  const { title, detail, onClose, children } = props;
   const styles = useStyles();
   const { colors } = useTheme();
   const sheet = useRef<ActionSheetRef>(null);
@@ -40,7 +25,6 @@ function RisingPanel({
   return (
     <ActionSheet
       ref={sheet}
-      isModal={false}
       onClose={onClose}
       openAnimationConfig={BRISK}
       overlayColor={colors.backdrop}
@@ -63,7 +47,7 @@ function RisingPanel({
         </Stack>
         <Button label="Close" icon="close" iconOnly variant="plain" onPress={onClose} />
       </Inline>
-      {children}
+      <OverlayContent onClose={onClose}>{children}</OverlayContent>
     </ActionSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Button, Card, Dialog, TextField } from '@/components';
+import { Button, Card, Dialog, Notice, TextField } from '@/components';
 import { useStore } from '@/data';
 import { messageOf, showToast } from '@/state/toast';
 import { BackUpLine } from './BackUpLine';
@@ -39,6 +39,13 @@ export function ResetDialog({ onClose }: { onClose: () => void }): ReactNode {
       <Card>
         <BackUpLine label="Back up first" backUp={backUp} />
       </Card>
+      {backUp.wasShared && (
+        <Notice
+          tone="warning"
+          title="Check that the backup has arrived"
+          detail="An upload may still be running, and erasing also removes this tablet’s copy of the file."
+        />
+      )}
       <TextField
         label="Type RESET to confirm"
         autoCapitalize="characters"

@@ -8,6 +8,7 @@ import { FormFailure } from '@/widgets/forms/FormFailure';
 export interface BackUp {
   start: () => Promise<void>;
   isRunning: boolean;
+  wasShared: boolean;
   /** Its progress or its failure, if there is either to show. */
   status: ReactNode;
 }
@@ -17,13 +18,15 @@ export function useBackUp(): BackUp {
   const { documents } = usePorts();
   const { fraction, run, cancel } = useLongWork();
   const [failure, setFailure] = useState<string>();
+  const [wasShared, setShared] = useState(false);
   const share = (path: string): Promise<boolean> => documents.share(path, 'application/json');
 
   async function start(): Promise<void> {
     setFailure(undefined);
     try {
-      if (await run((checkpoint) => store.exportAll(share, checkpoint)))
-        showToast('Backup exported');
+      if (!(await run((checkpoint) => store.exportAll(share, checkpoint)))) return;
+      setShared(true);
+      showToast('Backup exported');
     } catch (error) {
       setFailure(messageOf(error));
     }
@@ -32,6 +35,7 @@ export function useBackUp(): BackUp {
   return {
     start,
     isRunning: fraction !== null,
+    wasShared,
     status:
       fraction === null ? (
         failure && <FormFailure message={failure} />

@@ -13,10 +13,12 @@ export function BookHeading({ entry }: { entry: CatalogEntry }): ReactNode {
   const go = useGo();
   const { book } = entry;
   const isLong = book.title.length > 36 || /\S{13}/.test(book.title);
+  const needsFullWidth = book.title.length > 80 || book.authors.length > 3;
+  const Layout = needsFullWidth ? Stack : Inline;
   return (
-    <Inline gap="lg" align="start">
+    <Layout gap="lg" align="start">
       <Cover book={book} width={116} />
-      <Stack gap="sm" align="start" grow style={styles.words}>
+      <Stack gap="sm" align="start" style={needsFullWidth ? styles.belowCover : styles.besideCover}>
         <Text type={isLong ? 'lead' : 'heading'} role="heading">
           {book.title}
         </Text>
@@ -32,11 +34,12 @@ export function BookHeading({ entry }: { entry: CatalogEntry }): ReactNode {
         </Inline>
         <AvailabilityBadge entry={entry} />
       </Stack>
-    </Inline>
+    </Layout>
   );
 }
 
 const styles = StyleSheet.create({
-  words: { alignSelf: 'flex-end', paddingTop: SPACE.xl },
+  belowCover: { alignSelf: 'stretch' },
+  besideCover: { flex: 1, alignSelf: 'flex-end', paddingTop: SPACE.xl },
   authors: { alignSelf: 'stretch', columnGap: SPACE.lg },
 });

@@ -33,7 +33,7 @@ export function Borrower({ checkout }: { checkout: Checkout }): ReactNode {
   }
   if (!student) {
     return (
-      <Section title={isHandedOver ? 'Tap your name' : 'Who is borrowing?'}>
+      <Section title={isHandedOver ? 'Tap your name' : 'Tap a name'}>
         <NameGrid {...active} />
       </Section>
     );

@@ -28,7 +28,13 @@ export function BulkActions({ books }: { books: readonly Book[] }): ReactNode {
   return (
     <Inline gap="xs">
       {ACTIONS.map((action) => (
-        <Chip key={action} label={action} disabled={!books.length} onPress={() => show(action)} />
+        <Chip
+          key={action}
+          label={action}
+          spokenLabel={action === 'Delete' ? 'Delete selected' : `Set ${action.toLowerCase()}`}
+          disabled={!books.length}
+          onPress={() => show(action)}
+        />
       ))}
       {shown === 'Shelf' && (
         <MoveShelfSheet books={books} onMoved={stopSelecting} onClose={close} />

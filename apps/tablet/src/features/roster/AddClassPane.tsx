@@ -36,7 +36,7 @@ export function AddClassPane(): ReactNode {
   const [flippedKeys, setFlippedKeys] = useState<string[]>([]);
   const guard = useLeaveGuard(source.text.trim() !== '');
 
-  const { students, skipped, problem } = source.reading;
+  const { students, skipped, problem } = source;
   const candidates = toCandidates(students, enrolled, classGroup);
   const isTicked = ({ key, isEnrolled }: Candidate): boolean =>
     isEnrolled === flippedKeys.includes(key);

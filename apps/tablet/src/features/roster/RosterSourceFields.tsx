@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Inline, Line, Select, Stack, TextField } from '@/components';
+import { Button, Card, Inline, Line, Stack, TextField } from '@/components';
+import { usePickFile } from '@/widgets/files/useOpenFile';
+import { WorkbookSelect } from '@/widgets/files/WorkbookSelect';
 import type { RosterSource } from './useRosterSource';
 
 export function RosterSourceFields({ source }: { source: RosterSource }): ReactNode {
-  const { file, setFile } = source;
+  const { file, setFile, workbook } = source;
+  const pickFile = usePickFile();
   if (!file) {
     return (
       <Stack gap="sm">
@@ -19,7 +22,11 @@ export function RosterSourceFields({ source }: { source: RosterSource }): ReactN
           style={styles.names}
         />
         <Inline>
-          <Button label="Import a roster file" icon="spreadsheet" onPress={source.pickFile} />
+          <Button
+            label="Import a roster file"
+            icon="spreadsheet"
+            onPress={() => pickFile(setFile)}
+          />
         </Inline>
       </Stack>
     );
@@ -31,12 +38,12 @@ export function RosterSourceFields({ source }: { source: RosterSource }): ReactN
           <Button label="Remove" variant="link" onPress={() => setFile(null)} />
         </Line>
       </Card>
-      {file.workbook.sheets.length > 1 && (
-        <Select
-          label="Sheet"
-          options={file.workbook.sheets.map(({ name }, index) => ({ value: index, label: name }))}
-          value={file.sheetIndex}
-          onChange={(sheetIndex) => setFile({ ...file, sheetIndex })}
+      {workbook && (
+        <WorkbookSelect
+          workbook={workbook}
+          sheetIndex={source.sheetIndex}
+          onSheet={source.setSheetIndex}
+          onEncoding={source.setEncoding}
         />
       )}
     </>

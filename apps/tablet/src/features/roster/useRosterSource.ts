@@ -1,46 +1,47 @@
-import { readPastedNames, readRoster, type RosterReading, type Workbook } from '@bookcubby/sheets';
+import { readPastedNames, readRoster, type RosterReading } from '@bookcubby/sheets';
 import { useMemo, useState } from 'react';
-import { usePorts } from '@/ports';
-import { messageOf, showFailure } from '@/state/toast';
-import { readPickedWorkbook } from '@/widgets/files/readPickedWorkbook';
+import type { PickedFile } from '@/ports';
+import { messageOf } from '@/state/toast';
+import { useWorkbook, type OpenedWorkbook } from '@/widgets/files/useWorkbook';
 
-interface RosterFile {
-  name: string;
-  workbook: Workbook;
-  sheetIndex: number;
-}
-
-export interface RosterSource {
+export interface RosterSource extends OpenedWorkbook, RosterReading {
   text: string;
   setText: (text: string) => void;
   /** While there is a file, it is read in place of the text. */
-  file: RosterFile | null;
-  setFile: (file: RosterFile | null) => void;
-  pickFile: () => Promise<void>;
-  reading: RosterReading & { problem?: string };
+  file: PickedFile | null;
+  setFile: (file: PickedFile | null) => void;
+  sheetIndex: number;
+  setSheetIndex: (index: number) => void;
 }
 
-export function useRosterSource(): RosterSource {
-  const { documents, files } = usePorts();
-  const [text, setText] = useState('');
-  const [file, setFile] = useState<RosterFile | null>(null);
+const NO_NAMES: RosterReading = { students: [], skipped: [] };
 
-  async function pickFile(): Promise<void> {
-    const picked = await documents.pick();
-    if (!picked) return;
-    const workbook = await readPickedWorkbook(files, picked).finally(() =>
-      files.remove(picked.path),
-    );
-    setFile({ name: picked.name, workbook, sheetIndex: 0 });
-  }
+export function useRosterSource(): RosterSource {
+  const [text, setText] = useState('');
+  const [{ file, sheetIndex }, setChosen] = useState({
+    file: null as PickedFile | null,
+    sheetIndex: 0,
+  });
+  const opened = useWorkbook(file);
+  const sheet = opened.workbook?.sheets[sheetIndex];
 
   const reading = useMemo(() => {
     try {
-      return file ? readRoster(file.workbook.sheets[file.sheetIndex]!) : readPastedNames(text);
+      if (!file) return readPastedNames(text);
+      return sheet ? readRoster(sheet) : NO_NAMES;
     } catch (error) {
-      return { students: [], skipped: [], problem: messageOf(error) };
+      return { ...NO_NAMES, problem: messageOf(error) };
     }
-  }, [file, text]);
+  }, [file, sheet, text]);
 
-  return { text, setText, file, setFile, pickFile: () => pickFile().catch(showFailure), reading };
+  return {
+    ...opened,
+    ...reading,
+    text,
+    setText,
+    file,
+    setFile: (picked) => setChosen({ file: picked, sheetIndex: 0 }),
+    sheetIndex,
+    setSheetIndex: (index) => setChosen({ file, sheetIndex: index }),
+  };
 }

@@ -2,8 +2,6 @@ import { sortByRank } from '@bookcubby/rules';
 import {
   BOOK_FIELDS,
   describeColumns,
-  encodingLabel,
-  ENCODINGS,
   LEVEL_SCALES,
   withColumn,
   withHeader,
@@ -12,7 +10,6 @@ import { useMemo, useState, type ReactNode } from 'react';
 import {
   Card,
   CardBody,
-  Columns,
   Line,
   Scroll,
   Section,
@@ -20,6 +17,7 @@ import {
   SwitchLine,
   UnfoldingCard,
 } from '@/components';
+import { WorkbookSelect } from '@/widgets/files/WorkbookSelect';
 import type { ImportPlan } from './useImportPlan';
 
 const COLUMN_USES = [{ value: null, label: 'Leave out' }, ...BOOK_FIELDS];
@@ -32,7 +30,6 @@ interface Props {
 
 export function ImportOptions({ fileName, plan, onEncoding }: Props): ReactNode {
   const { workbook, sheet, layout, setLayout } = plan;
-  const { sheets, encoding } = workbook;
   return (
     <Scroll inset gap="lg">
       <Card>
@@ -46,37 +43,20 @@ export function ImportOptions({ fileName, plan, onEncoding }: Props): ReactNode 
           onChange={(hasHeader) => setLayout(withHeader(sheet, layout, hasHeader))}
         />
       </Card>
-      <Columns min={170}>
-        {sheets.length > 1 && (
-          <Select
-            label="Sheet"
-            options={sheets.map(({ name }, index) => ({ value: index, label: name }))}
-            value={sheets.indexOf(sheet)}
-            onChange={plan.chooseSheet}
-          />
-        )}
-        {encoding && (
-          <Select
-            label="Text encoding"
-            options={[...new Set([...ENCODINGS.map(({ value }) => value), encoding])].map(
-              (value) => ({
-                value,
-                label: encodingLabel(value),
-              }),
-            )}
-            value={encoding}
-            onChange={onEncoding}
-          />
-        )}
-        {layout.columns.includes('level') && (
-          <Select
-            label="Level scale"
-            options={LEVEL_SCALES}
-            value={layout.levelScale}
-            onChange={(levelScale) => setLayout({ ...layout, levelScale })}
-          />
-        )}
-      </Columns>
+      <WorkbookSelect
+        workbook={workbook}
+        sheetIndex={workbook.sheets.indexOf(sheet)}
+        onSheet={plan.chooseSheet}
+        onEncoding={onEncoding}
+      />
+      {layout.columns.includes('level') && (
+        <Select
+          label="Level scale"
+          options={LEVEL_SCALES}
+          value={layout.levelScale}
+          onChange={(levelScale) => setLayout({ ...layout, levelScale })}
+        />
+      )}
       <ColumnUses key={sheet.name} plan={plan} />
     </Scroll>
   );

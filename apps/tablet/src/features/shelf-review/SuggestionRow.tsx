@@ -8,10 +8,12 @@ import { BookLine } from '@/widgets/books/BookLine';
 import { Cover } from '@/widgets/books/Cover';
 import { useSuggestionActions } from './useSuggestionActions';
 
-const REASONS: Record<ShelfSuggestion['reason'], (genre: string, from: string) => string> = {
-  Unshelved: (genre) => `${genre}, and not on a shelf yet`,
-  GenreMismatch: (genre, from) => `${genre}, which ${from} is not for`,
-  OverCapacity: (_, from) => `One of the newest on ${from}, which is too full`,
+type Names = Record<'genre' | 'from' | 'to', string>;
+
+const REASONS: Record<ShelfSuggestion['reason'], (names: Names) => string> = {
+  Unshelved: ({ genre, to }) => `Not shelved. ${genre} goes on ${to}.`,
+  GenreMismatch: ({ genre, to }) => `${genre} belongs on ${to}.`,
+  OverCapacity: ({ from }) => `${from} is too full, and this is among its newest.`,
 };
 
 export function SuggestionRow({ suggestion }: { suggestion: ShelfSuggestion }): ReactNode {
@@ -25,7 +27,8 @@ export function SuggestionRow({ suggestion }: { suggestion: ShelfSuggestion }): 
     <BookLine
       book={book}
       picture={<Cover book={book} width={48} />}
-      detail={REASONS[suggestion.reason](genre.name, from)}
+      detail={REASONS[suggestion.reason]({ genre: genre.name, from, to })}
+      detailLines={2}
       extra={
         <Inline wrap gap="xs" style={styles.move}>
           <Badge label={from} mono />

@@ -42,7 +42,7 @@ export function CheckoutScreen(): ReactNode {
           </TaskPane>
         )}
         <TaskPane
-          title={!isWide ? 'Checkout' : student ? 'Scan the books' : 'Choose a name'}
+          title={!isWide ? 'Checkout' : student ? 'Scan the books' : 'Who is borrowing?'}
           actions={
             <>
               {!isHandedOver && <HandOverButton />}

@@ -10,9 +10,14 @@ import { HistoryLink } from '@/features/book-detail/HistoryLink';
 import { GoodFitFor } from '@/features/matching/GoodFitFor';
 import type { ScreenProps } from '@/navigation/routes';
 import { Gone } from '@/widgets/Gone';
+import { useGo } from '@/widgets/useGo';
+import { useOnTurn } from '@/widgets/useOnTurn';
 
 export function BookDetailScreen({ route, navigation }: ScreenProps<'BookDetail'>): ReactNode {
   const entry = useEntry(route.params.bookId);
+  const go = useGo();
+  const isOverLibrary = navigation.getState().routes[0]?.name === 'Library';
+  useOnTurn(() => isOverLibrary && go.toBook(route.params.bookId));
   if (!entry) return <Gone />;
   return (
     <DetailPage label="Book Detail" onBack={() => navigation.goBack()}>

@@ -1,11 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { EmptyState, Task, TaskPane } from '@/components';
 import { ImportPanes } from '@/features/sheets/ImportPanes';
-import { useWorkbook } from '@/features/sheets/useWorkbook';
 import type { ScreenProps } from '@/navigation/routes';
 import type { PickedFile } from '@/ports';
-import { messageOf } from '@/state/toast';
 import { AnotherFileButton } from '@/widgets/files/AnotherFileButton';
+import { useWorkbook } from '@/widgets/files/useWorkbook';
 import { LeaveButton } from '@/widgets/LeaveButton';
 
 export function ImportBooksScreen({ route: { params } }: ScreenProps<'ImportBooks'>): ReactNode {
@@ -17,18 +16,17 @@ export function ImportBooksScreen({ route: { params } }: ScreenProps<'ImportBook
 }
 
 function ImportFile({ file }: { file: PickedFile }): ReactNode {
-  const [encoding, setEncoding] = useState<string>();
-  const { data: workbook, error } = useWorkbook(file, encoding);
+  const { workbook, problem, setEncoding } = useWorkbook(file);
   if (workbook)
     return <ImportPanes fileName={file.name} workbook={workbook} onEncoding={setEncoding} />;
   return (
     <TaskPane title="Import Books" actions={<LeaveButton label="Cancel" />}>
-      {error ? (
+      {problem ? (
         <EmptyState
           icon="alert"
           tone="danger"
           title="This file can’t be imported"
-          message={messageOf(error)}
+          message={problem}
         >
           <AnotherFileButton screen="ImportBooks" />
         </EmptyState>

@@ -14,15 +14,20 @@ import { useWindowShape } from '@/responsive';
 import { useBookSelection } from '@/state/bookSelection';
 import { showInPane, usePanes } from '@/state/panes';
 import { useOpenFile } from '@/widgets/files/useOpenFile';
+import { useGo } from '@/widgets/useGo';
+import { useOnTurn } from '@/widgets/useOnTurn';
 import { BookDetail } from './BookDetailScreen';
 import { LibraryMenu } from './LibraryMenu';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactNode {
+  const go = useGo();
   const { isPhone } = useWindowShape();
   const openFile = useOpenFile();
   const isEmpty = useLibrary((library) => !library.catalog().length);
   const isSelecting = useBookSelection(({ ids }) => ids !== null);
   const openEntry = useEntry(usePanes((panes) => panes.bookId));
+  const shownEntry = isSelecting ? undefined : openEntry;
+  useOnTurn(() => shownEntry && go.toBook(shownEntry.book.id));
 
   const addButtons = (
     <>
@@ -70,7 +75,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactNode
   return (
     <ListDetail
       paneLabel="Book Detail"
-      pane={openEntry && !isSelecting && <BookDetail entry={openEntry} />}
+      pane={shownEntry && <BookDetail entry={shownEntry} />}
       paneKey={openEntry?.book.id}
       onClosePane={() => showInPane({ bookId: null })}
     >

@@ -7,11 +7,15 @@ import { StudentList } from '@/features/students/StudentList';
 import type { ScreenProps } from '@/navigation/routes';
 import { useWindowShape } from '@/responsive';
 import { showInPane, usePanes } from '@/state/panes';
+import { useGo } from '@/widgets/useGo';
+import { useOnTurn } from '@/widgets/useOnTurn';
 
 export function StudentsScreen({ navigation }: ScreenProps<'Students'>): ReactNode {
   const students = useLibrary((library) => library.students());
   const openStudent = useStudent(usePanes((panes) => panes.studentId));
   const iconOnly = useWindowShape().isPhone && students.length > 0;
+  const go = useGo();
+  useOnTurn(() => openStudent && go.toStudent(openStudent.id));
 
   const addButtons = (
     <>

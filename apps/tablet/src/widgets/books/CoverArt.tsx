@@ -42,6 +42,7 @@ function Initial({ title, width }: { title: string; width: number }): ReactNode 
   const styles = useStyles();
   return (
     <>
+      <View style={[styles.motif, styles[coverShape(title)]]} />
       <View style={styles.spine} />
       <Text allowFontScaling={false} style={[styles.initial, { fontSize: 8 + width / 4.5 }]}>
         {/[\p{L}\p{N}]/u.exec(withoutArticle(title))?.[0].toUpperCase()}
@@ -109,6 +110,18 @@ const useStyles = themedStyles((colors) => ({
     height: '100%',
     backgroundColor: colors.pictureShade,
   },
+  // Plain views, since a fast scroll draws many thumbnails.
+  motif: {
+    position: 'absolute',
+    width: '90%',
+    aspectRatio: 1,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.pictureGlow,
+  },
+  moon: { left: '42%', top: '52%' },
+  arch: { left: '8%', top: '74%' },
+  diamond: { left: '52%', top: '64%', borderRadius: 0, transform: [{ rotate: '45deg' }] },
+  hills: { left: '-16%', top: '70%' },
   initial: { fontFamily: FONT.heading, color: colors.onPicture, textAlign: 'center' },
   words: { position: 'absolute', inset: 0, justifyContent: 'space-between' },
   title: { fontFamily: FONT.heading, color: colors.onPicture },

@@ -2,6 +2,8 @@ import { splitTrailingIsbn } from '@bookcubby/rules';
 import type { ReactNode } from 'react';
 import { ReturnKeyContext } from '@/components';
 
+const OTHER_BARCODE = /\d{12,}$/;
+
 interface Props {
   onCode: (code: string) => void;
   children: ReactNode;
@@ -10,9 +12,10 @@ interface Props {
 /** A hand scanner types into whichever field has the focus. In here, its codes are taken back out. */
 export function HandScannerZone({ onCode, children }: Props): ReactNode {
   function takeCode(text: string): string | null {
-    const parts = splitTrailingIsbn(text);
-    if (parts) onCode(parts.code);
-    return parts && parts.typed;
+    const code = splitTrailingIsbn(text)?.code ?? OTHER_BARCODE.exec(text)?.[0];
+    if (!code) return null;
+    onCode(code);
+    return text.slice(0, -code.length);
   }
   return <ReturnKeyContext value={takeCode}>{children}</ReturnKeyContext>;
 }

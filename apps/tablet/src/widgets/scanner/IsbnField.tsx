@@ -1,28 +1,25 @@
 import { parseIsbn } from '@bookcubby/rules';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
-import { EndButton, FieldBox, Icon, Input, isKeyboardSpokenFor } from '@/components';
+import { EndButton, FieldBox, Icon, Input } from '@/components';
 import { KeepsCodes } from './HandScannerZone';
 
 const SHORTEST_BARCODE = 8;
 
 interface Props {
   onCode: (code: string) => void;
-  /** Whether to hold the focus for a hand scanner whenever nothing else needs it. */
-  listening: boolean;
+  input: RefObject<TextInput | null>;
 }
 
-export function IsbnField({ onCode, listening }: Props): ReactNode {
-  const input = useRef<TextInput>(null);
+export function IsbnField({ onCode, input }: Props): ReactNode {
   const refused = useRef('');
   const [text, setText] = useState('');
   const [isFocused, setFocused] = useState(false);
   const [wantsKeyboard, setWantsKeyboard] = useState(false);
 
-  // After every render, since any tap that changes the screen may have taken the focus away.
   useEffect(() => {
-    if ((listening || wantsKeyboard) && !isKeyboardSpokenFor()) input.current?.focus();
-  });
+    if (wantsKeyboard) input.current?.focus();
+  }, [input, wantsKeyboard]);
 
   function submit(typed: string): void {
     if (!typed.trim()) return;

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { Stack } from '@/components';
+import { useEffect, useRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+import { isKeyboardSpokenFor, Stack } from '@/components';
 import { IsbnField } from './IsbnField';
 import type { Scanning } from './useScanning';
 import { Viewfinder } from './Viewfinder';
@@ -12,10 +13,17 @@ interface Props {
 
 /** Every way to give an ISBN: the camera, a hand scanner and the keyboard. */
 export function Scanner({ scanning, listening = true }: Props): ReactNode {
+  const input = useRef<TextInput>(null);
+
+  // After every render, since any tap that changes the screen may have taken the focus away.
+  useEffect(() => {
+    if (listening && !isKeyboardSpokenFor()) input.current?.focus();
+  });
+
   return (
     <Stack gap="md">
       <Viewfinder scanning={scanning} />
-      <IsbnField onCode={scanning.read} listening={listening} />
+      <IsbnField onCode={scanning.read} input={input} />
     </Stack>
   );
 }

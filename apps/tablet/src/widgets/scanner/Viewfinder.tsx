@@ -22,7 +22,7 @@ export function Viewfinder({ scanning }: { scanning: Scanning }): ReactNode {
   const ink = verdict ? (`${verdict.tone}OnPicture` as const) : 'onPicture';
 
   return (
-    <View style={[styles.panel, isPhone && styles.shortPanel]}>
+    <View style={[styles.panel, isPhone && styles.shortPanel, !hasPicture && styles.centered]}>
       {access === 'granted' && <LiveCamera onCode={scanning.read} onUnavailable={onUnavailable} />}
       {hasPicture ? (
         <View style={[styles.frame, isPhone && styles.shortFrame, { borderColor: colors[ink] }]}>
@@ -65,7 +65,7 @@ function NoPicture({ isDenied }: { isDenied: boolean }): ReactNode {
   const { system } = usePorts();
   const isHandedOver = useIsHandedOver();
   return (
-    <Stack gap="sm" align="center">
+    <Stack gap="md" align="center">
       <Icon name="cameraOff" size={28} color="onPicture" />
       <Text type="lead" color="onPicture" centered>
         {isDenied ? 'Camera access is off' : 'No camera is available'}
@@ -96,6 +96,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.viewfinder,
   },
   shortPanel: { minHeight: 180, paddingTop: SPACE.xl },
+  centered: { justifyContent: 'center', paddingTop: SPACE.md },
   frame: {
     width: '64%',
     maxWidth: 280,

@@ -21,7 +21,7 @@ export function useClassFilter(students: readonly Student[]): ClassFilter {
         key={group.key}
         kind="toggle"
         label={group.name}
-        count={group.count}
+
         active={group === chosen}
         onPress={() => setChosenKey(group === chosen ? undefined : group.key)}
       />

@@ -1,0 +1,25 @@
+import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { useKeyboardClaim } from '@/components/fields';
+
+/** iOS will not present another overlay, or a system picker, while one is still leaving. */
+const IOS_LEAVING_MS = 150;
+
+const CloseContext = createContext(() => {});
+
+/** Gives a function that closes the dialog or sheet around the caller, and then does what's next. */
+export function useCloseThen(): (next?: () => unknown) => void {
+  const close = use(CloseContext);
+  return (next = () => {}) => {
+    close();
+    if (Platform.OS === 'ios') setTimeout(next, IOS_LEAVING_MS);
+    else next();
+  };
+}
+
+/** What the insides of dialogs and sheets have in common. Both are open for as long as mounted. */
+export function OverlayContent(props: { onClose: () => void; children: ReactNode }): ReactNode {
+  const claimKeyboard = useKeyboardClaim();
+  useLayoutEffect(() => claimKeyboard(true));
+  return <CloseContext value={props.onClose}>{props.children}</CloseContext>;
+}
