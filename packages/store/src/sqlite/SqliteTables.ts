@@ -46,6 +46,8 @@ export class SqliteTables implements Tables {
     await driver.execute('PRAGMA secure_delete = ON');
     // Android gives an app no folder where SQLite would look to put temporary files.
     await driver.execute('PRAGMA temp_store = MEMORY');
+    // Up to 16 MB. In the default 2 MB, a bulk edit writes the same pages out again and again.
+    await driver.execute('PRAGMA cache_size = -16000');
     await migrate(driver);
     return new SqliteTables(driver);
   }

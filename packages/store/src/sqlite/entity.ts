@@ -29,9 +29,11 @@ export function entity<Row>(table: string, layout: Record<keyof Row, Storage>): 
   return {
     select: `SELECT json_group_array(json_object(${members.join(', ')})) AS records FROM ${table}`,
     upsert: [
+      // As JSONB a record is parsed once, and not again for each of its columns.
       // "WHERE true" keeps the parser from reading ON CONFLICT as part of a join.
-      `INSERT INTO ${table} (${columns.join(', ')})
-       SELECT ${columns.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?) WHERE true
+      `WITH given (record) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
+       INSERT INTO ${table} (${columns.join(', ')})
+       SELECT ${columns.map((name) => `record ->> '${name}'`).join(', ')} FROM given WHERE true
        ON CONFLICT (id) DO UPDATE SET ${updates.join(', ')}`,
       ...fields.flatMap(([field, storage]) =>
         typeof storage === 'string' ? [] : relink(field, storage),
