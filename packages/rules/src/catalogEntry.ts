@@ -1,6 +1,7 @@
 import { nameKey, type Book, type CatalogOrder, type Copy } from '@bookcubby/records';
 import { fold } from './fold';
 import { toIsbn10 } from './isbn';
+import { groupBy } from './ordering';
 import { authorKey, compareKeys, titleKey } from './sortKeys';
 
 /** A book with its copies, and all that search and sort need worked out ahead of time. */
@@ -18,7 +19,13 @@ export interface CatalogEntry {
   authorKey: string;
 }
 
-export function toCatalogEntry(book: Book, copies: readonly Copy[]): CatalogEntry {
+/** Given the book's earlier entry, it folds no text again that is still the same. */
+export function toCatalogEntry(
+  book: Book,
+  copies: readonly Copy[],
+  earlier?: CatalogEntry,
+): CatalogEntry {
+  const kept = earlier && hasSameWords(book, earlier.book) ? earlier : undefined;
   let available = 0;
   let out = 0;
   for (const { status } of copies) {
@@ -30,12 +37,22 @@ export function toCatalogEntry(book: Book, copies: readonly Copy[]): CatalogEntr
     copies: copies.length > 1 ? [...copies].sort((a, b) => a.copyNumber - b.copyNumber) : copies,
     available,
     circulating: available + out,
-    foldedText: fold(`${book.title}\n${book.authors.join('\n')}\n${book.tags.join('\n')}`),
+    foldedText:
+      kept?.foldedText ??
+      fold(`${book.title}\n${book.authors.join('\n')}\n${book.tags.join('\n')}`),
     isbns: book.isbn13 ? `${book.isbn13} ${toIsbn10(book.isbn13) ?? ''}` : '',
-    tagKeys: book.tags.map(nameKey),
-    titleKey: titleKey(book.title),
-    authorKey: authorKey(book.authors),
+    tagKeys: kept?.tagKeys ?? book.tags.map(nameKey),
+    titleKey: kept?.titleKey ?? titleKey(book.title),
+    authorKey: kept?.authorKey ?? authorKey(book.authors),
   };
+}
+
+function hasSameWords(a: Book, b: Book): boolean {
+  return a.title === b.title && areSame(a.authors, b.authors) && areSame(a.tags, b.tags);
+}
+
+function areSame(a: readonly string[], b: readonly string[]): boolean {
+  return a.length === b.length && a.every((name, i) => name === b[i]);
 }
 
 type Comparison = (a: CatalogEntry, b: CatalogEntry) => number;
@@ -51,3 +68,18 @@ export const CATALOG_ORDERS: Record<CatalogOrder, Comparison> = {
   author: (a, b) => compareKeys(a.authorKey, b.authorKey) || byTitle(a, b),
   added: (a, b) => compareKeys(b.book.createdAt, a.book.createdAt) || byTitle(a, b),
 };
+
+/** What each of those orders compares first. */
+const LEADING_KEYS: Record<CatalogOrder, (entry: CatalogEntry) => string> = {
+  title: (entry) => entry.titleKey,
+  author: (entry) => entry.authorKey,
+  added: (entry) => entry.book.createdAt,
+};
+
+/** The engine sorts plain strings without calling back, so only ties pay for a comparison. */
+export function sortCatalog(entries: Iterable<CatalogEntry>, order: CatalogOrder): CatalogEntry[] {
+  const tied = groupBy(entries, LEADING_KEYS[order]);
+  const keys = [...tied.keys()].sort();
+  if (order === 'added') keys.reverse();
+  return keys.flatMap((key) => tied.get(key)!.sort(CATALOG_ORDERS[order]));
+}

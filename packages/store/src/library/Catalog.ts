@@ -1,5 +1,5 @@
 import type { CatalogOrder } from '@bookcubby/records';
-import { bisect, CATALOG_ORDERS, type CatalogEntry } from '@bookcubby/rules';
+import { bisect, CATALOG_ORDERS, sortCatalog, type CatalogEntry } from '@bookcubby/rules';
 
 /** Past this many changed books, sorting afresh beats moving each into place. */
 const MOST_PATCHES = 300;
@@ -31,9 +31,7 @@ export class Catalog {
   sorted(order: CatalogOrder): readonly CatalogEntry[] {
     const list = this.lists.get(order);
     if (list && !list.outdated.size) return list.entries;
-    const entries = list
-      ? this.patched(list, order)
-      : [...this.entries.values()].sort(CATALOG_ORDERS[order]);
+    const entries = list ? this.patched(list, order) : sortCatalog(this.entries.values(), order);
     this.lists.set(order, { entries, outdated: new Map() });
     return entries;
   }

@@ -5,6 +5,7 @@ import {
   type Copy,
   type DeviceState,
   type Genre,
+  type ListedBook,
   type Loan,
   type Settings,
   type Shelf,
@@ -140,6 +141,16 @@ export class Library {
     return { loan, copy, book, student: this.rows.students.get(loan.studentId)! };
   }
 
+  /** Books as a spreadsheet lists them, with their genres and shelves by name. */
+  listed(entries: readonly CatalogEntry[]): ListedBook[] {
+    return entries.map(({ book, circulating }) => ({
+      ...book,
+      copies: circulating,
+      genre: this.rows.genres.get(book.genreId)?.name ?? null,
+      shelf: this.rows.shelves.get(book.shelfId) ?? null,
+    }));
+  }
+
   /** Only for changes that the database has accepted. */
   apply(changes: Changes): void {
     const touchedBookIds = new Set(changes.books.keys());
@@ -161,8 +172,8 @@ export class Library {
 
   private refreshEntry(bookId: string): void {
     const book = this.rows.books.get(bookId);
-    const isListed = book && !book.deleted;
-    this.entries.put(bookId, isListed ? toCatalogEntry(book, this.copiesOf(bookId)) : undefined);
+    if (!book || book.deleted) return this.entries.put(bookId, undefined);
+    this.entries.put(bookId, toCatalogEntry(book, this.copiesOf(bookId), this.entry(bookId)));
   }
 
   private termsIn(field: 'tags' | 'authors') {
