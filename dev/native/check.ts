@@ -3,11 +3,13 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { checkContents, compileToBytecode, MACHINE, makeBundle } from './bundle';
+import { checkLicenses } from './licenses';
 import { checkAutolinking, checkCodegen } from './linking';
 import { checkAndroidPrivacy, checkIosPrivacy } from './privacy';
 import { PLATFORMS, type Platform } from './project';
 
-function check(scratch: string, platform: Platform): void {
+/** Gives the modules in the platform's bundle. */
+function check(scratch: string, platform: Platform): string[] {
   const report = (result: string): void => console.log(`${platform}: ${result}`);
 
   const linked = checkAutolinking(scratch, platform);
@@ -29,11 +31,14 @@ function check(scratch: string, platform: Platform): void {
       ? `BYTECODE NOT CHECKED: Hermes ships no compiler for ${MACHINE}`
       : `it compiles to ${(bytes / 1e6).toFixed(1)} MB of Hermes bytecode`,
   );
+  return bundle.modules;
 }
 
 const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'bookcubby-native-'));
 try {
-  for (const platform of PLATFORMS) check(scratch, platform);
+  const modules = PLATFORMS.flatMap((platform) => check(scratch, platform));
+  checkLicenses(modules, { update: process.argv.includes('--update-licenses') });
+  console.log('the Licenses screen is up to date');
 } finally {
   fs.rmSync(scratch, { recursive: true, force: true });
 }
