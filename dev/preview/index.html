@@ -27,6 +27,11 @@
         scrollbar-width: thin;
         scrollbar-color: #85859180 transparent;
       }
+      /* A covered screen keeps its layout, as on a tablet, or its lists would lose their place. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

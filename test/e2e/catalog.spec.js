@@ -62,9 +62,15 @@ test('the sort and the view are remembered', async ({ teacher }) => {
   await teacher.seesBooks(['100% Wolf', 'Book 2', 'The Borrowers', 'Charlotte’s Web', 'Book 10']);
 });
 
-test('the letter index jumps, and a search goes back to the top', async ({ teacher }) => {
+test('the letter index jumps, an edit keeps the place, and a search goes to the top', async ({
+  teacher,
+}) => {
   await teacher.importBooks([...numberedBooks(300, { Author: 'Anon' }), { Title: 'Wonder' }]);
   await teacher.tap('Jump to W');
+  await teacher.tap(/^Wonder/);
+  await teacher.tap('Edit');
+  await teacher.tap('More');
+  await teacher.tap('Save');
   await expect(teacher.find('button', /^Wonder/)).toBeInViewport();
 
   await teacher.type(/^Search/, 'o');

@@ -10,7 +10,7 @@ export function toggled<Value>(values: readonly Value[], value: Value): Value[] 
   return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
 
-const SHOWN_AT_FIRST = 14;
+const SHOWN_AT_FIRST = 30;
 
 interface Props {
   choices: readonly Choice<string>[];

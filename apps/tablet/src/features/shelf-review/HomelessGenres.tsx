@@ -1,6 +1,7 @@
 import type { Genre, Shelf } from '@bookcubby/records';
-import { counted, countFacet } from '@bookcubby/rules';
-import { useMemo, type ReactNode } from 'react';
+import { counted } from '@bookcubby/rules';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import {
   Button,
   Card,
@@ -14,28 +15,12 @@ import {
   Text,
   useOverlay,
 } from '@/components';
-import { useLibrary, useStore } from '@/data';
+import { useStore } from '@/data';
 import { announce } from '@/state/toast';
 import { shelfName } from '@/widgets/books/wording';
-
-export type HomelessGenre = Genre & { count: number };
+import type { HomelessGenre } from './useHomelessGenres';
 
 const MOST_NAMED = 12;
-
-/** Genres that have books but that no shelf lists, the largest first. */
-export function useHomelessGenres(): HomelessGenre[] {
-  const catalog = useLibrary((library) => library.catalog());
-  const genres = useLibrary((library) => library.genres());
-  const shelves = useLibrary((library) => library.shelves());
-  return useMemo(() => {
-    const counts = countFacet(catalog, 'genre');
-    const housed = new Set(shelves.flatMap((shelf) => shelf.genreIds));
-    return genres
-      .map((genre) => ({ ...genre, count: counts.get(genre.id) ?? 0 }))
-      .filter(({ id, count }) => count > 0 && !housed.has(id))
-      .sort((a, b) => b.count - a.count);
-  }, [catalog, genres, shelves]);
-}
 
 function useMakeShelves(): (genres: readonly Genre[]) => Promise<boolean> {
   const store = useStore();
@@ -48,6 +33,7 @@ function useMakeShelves(): (genres: readonly Genre[]) => Promise<boolean> {
 
 export function HomelessGenres({ genres }: { genres: readonly HomelessGenre[] }): ReactNode {
   const makeShelves = useMakeShelves();
+  const navigation = useNavigation();
   const housing = useOverlay<Genre>();
   const unnamed = genres.length - MOST_NAMED;
   return (
@@ -74,11 +60,16 @@ export function HomelessGenres({ genres }: { genres: readonly HomelessGenre[] })
           ))}
         </ChipCloud>
         {genres.length > 1 && (
-          <Inline>
+          <Inline wrap>
             <Button
               label="Make a shelf for each"
               icon="shelf"
               onPress={() => makeShelves(genres)}
+            />
+            <Button
+              label="Merge genres first"
+              variant="link"
+              onPress={() => navigation.navigate('ManageTerms')}
             />
           </Inline>
         )}
