@@ -1,7 +1,7 @@
 import { nameKey, type Book, type CatalogOrder, type Copy } from '@bookcubby/records';
 import { fold } from './fold';
 import { toIsbn10 } from './isbn';
-import { groupBy } from './ordering';
+import { sortedGroups } from './ordering';
 import { authorKey, compareKeys, titleKey } from './sortKeys';
 
 /** A book with its copies, and all that search and sort need worked out ahead of time. */
@@ -25,7 +25,7 @@ export function toCatalogEntry(
   copies: readonly Copy[],
   earlier?: CatalogEntry,
 ): CatalogEntry {
-  const kept = earlier && hasSameWords(book, earlier.book) ? earlier : undefined;
+  const kept = earlier && hasSameText(book, earlier.book) ? earlier : undefined;
   let available = 0;
   let out = 0;
   for (const { status } of copies) {
@@ -40,15 +40,20 @@ export function toCatalogEntry(
     foldedText:
       kept?.foldedText ??
       fold(`${book.title}\n${book.authors.join('\n')}\n${book.tags.join('\n')}`),
-    isbns: book.isbn13 ? `${book.isbn13} ${toIsbn10(book.isbn13) ?? ''}` : '',
+    isbns: kept?.isbns ?? (book.isbn13 ? `${book.isbn13} ${toIsbn10(book.isbn13) ?? ''}` : ''),
     tagKeys: kept?.tagKeys ?? book.tags.map(nameKey),
     titleKey: kept?.titleKey ?? titleKey(book.title),
     authorKey: kept?.authorKey ?? authorKey(book.authors),
   };
 }
 
-function hasSameWords(a: Book, b: Book): boolean {
-  return a.title === b.title && areSame(a.authors, b.authors) && areSame(a.tags, b.tags);
+function hasSameText(a: Book, b: Book): boolean {
+  return (
+    a.title === b.title &&
+    a.isbn13 === b.isbn13 &&
+    areSame(a.authors, b.authors) &&
+    areSame(a.tags, b.tags)
+  );
 }
 
 function areSame(a: readonly string[], b: readonly string[]): boolean {
@@ -69,17 +74,16 @@ export const CATALOG_ORDERS: Record<CatalogOrder, Comparison> = {
   added: (a, b) => compareKeys(b.book.createdAt, a.book.createdAt) || byTitle(a, b),
 };
 
-/** What each of those orders compares first. */
-const LEADING_KEYS: Record<CatalogOrder, (entry: CatalogEntry) => string> = {
-  title: (entry) => entry.titleKey,
-  author: (entry) => entry.authorKey,
-  added: (entry) => entry.book.createdAt,
-};
+export function sortByTitle(entries: Iterable<CatalogEntry>): CatalogEntry[] {
+  return sortedGroups(entries, (entry) => entry.titleKey).flatMap((tied) => tied.sort(byTitle));
+}
 
-/** The engine sorts plain strings without calling back, so only ties pay for a comparison. */
-export function sortCatalog(entries: Iterable<CatalogEntry>, order: CatalogOrder): CatalogEntry[] {
-  const tied = groupBy(entries, LEADING_KEYS[order]);
-  const keys = [...tied.keys()].sort();
-  if (order === 'added') keys.reverse();
-  return keys.flatMap((key) => tied.get(key)!.sort(CATALOG_ORDERS[order]));
+/** The other orders break ties by title, so from a list in that order no books need comparing. */
+export function reorder(
+  inTitleOrder: readonly CatalogEntry[],
+  order: Exclude<CatalogOrder, 'title'>,
+): CatalogEntry[] {
+  if (order === 'author') return sortedGroups(inTitleOrder, (entry) => entry.authorKey).flat();
+  const oldestFirst = sortedGroups(inTitleOrder, (entry) => entry.book.createdAt);
+  return oldestFirst.reverse().flat();
 }

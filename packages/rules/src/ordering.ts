@@ -30,3 +30,9 @@ export function groupBy<Item, Key>(
   }
   return groups;
 }
+
+/** Groups in order of key. The engine sorts plain strings with no call back for each pair. */
+export function sortedGroups<Item>(items: Iterable<Item>, keyOf: (item: Item) => string): Item[][] {
+  const groups = groupBy(items, keyOf);
+  return [...groups.keys()].sort().map((key) => groups.get(key)!);
+}

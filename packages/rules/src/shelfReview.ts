@@ -2,7 +2,6 @@ import type { DismissedSuggestion, Shelf } from '@bookcubby/records';
 import { CATALOG_ORDERS, type CatalogEntry } from './catalogEntry';
 import { daysAfter, fromCalendarDate } from './dates';
 import { groupBy } from './ordering';
-import { shelfLoads } from './shelfLoads';
 import { sortByName } from './sortKeys';
 
 export const DISMISSAL_DAYS = 30;
@@ -26,6 +25,8 @@ export interface ShelfReview {
 /** A shelf as it would be after the moves proposed so far. */
 interface Place {
   readonly shelf: Shelf;
+  /** The books that are on it now, but for those that their genre sends elsewhere. */
+  readonly kept: CatalogEntry[];
   copies: number;
   room: number;
 }
@@ -40,12 +41,13 @@ class Plan {
   private readonly byShelfId = new Map<string | null, Place>();
   private readonly byGenreId = new Map<string | null, Place[]>();
 
-  constructor(entries: readonly CatalogEntry[], shelves: readonly Shelf[]) {
-    const loads = shelfLoads(entries);
-    this.places = sortByName(shelves, (shelf) => shelf.code).map((shelf) => {
-      const copies = loads.get(shelf.id)?.copies ?? 0;
-      return { shelf, copies, room: (shelf.capacity ?? Infinity) - copies };
-    });
+  constructor(shelves: readonly Shelf[]) {
+    this.places = sortByName(shelves, (shelf) => shelf.code).map((shelf) => ({
+      shelf,
+      kept: [],
+      copies: 0,
+      room: shelf.capacity ?? Infinity,
+    }));
     for (const place of this.places) {
       this.byShelfId.set(place.shelf.id, place);
       for (const id of place.shelf.genreIds) {
@@ -63,9 +65,11 @@ class Plan {
     return !!genreId && !!this.byShelfId.get(shelfId)?.shelf.genreIds.includes(genreId);
   }
 
-  takeDown({ book, circulating }: CatalogEntry): void {
-    const place = this.byShelfId.get(book.shelfId);
-    if (place) count(place, -circulating);
+  keep(entry: CatalogEntry): void {
+    const place = this.byShelfId.get(entry.book.shelfId);
+    if (!place) return;
+    place.kept.push(entry);
+    count(place, entry.circulating);
   }
 
   putOn(
@@ -119,18 +123,19 @@ export function reviewShelves(
   dismissals: readonly DismissedSuggestion[],
   today: string,
 ): ShelfReview {
-  const plan = new Plan(entries, shelves);
+  const plan = new Plan(shelves);
 
   // "Leave this book" covers all of its genre's shelves, or the next one would be offered at once.
   const dismissed = groupBy(dismissals.filter(holdsOn(today)), ({ bookId }) => bookId);
   const isDismissed = (entry: CatalogEntry): boolean =>
     dismissed.get(entry.book.id)?.some(({ toShelfId }) => plan.isHome(entry, toShelfId)) ?? false;
 
-  const misplaced = entries.filter(
-    (entry) =>
-      !plan.isHome(entry, entry.book.shelfId) && plan.homesOf(entry).length && !isDismissed(entry),
-  );
-  for (const entry of misplaced) plan.takeDown(entry);
+  const misplaced: CatalogEntry[] = [];
+  for (const entry of entries) {
+    const isSettled = plan.isHome(entry, entry.book.shelfId) || !plan.homesOf(entry).length;
+    if (isSettled || isDismissed(entry)) plan.keep(entry);
+    else misplaced.push(entry);
+  }
   const crowded = plan.places
     .map((place) => ({ place, excess: -place.room }))
     .filter(({ excess }) => excess > 0);
@@ -139,10 +144,9 @@ export function reviewShelves(
     plan.putOn(roomiest(plan.homesOf(entry))!, entry, reason);
   }
 
-  const byShelf = groupBy(crowded.length ? entries : [], ({ book }) => book.shelfId);
   for (const { place, excess } of crowded) {
     let toMove = excess;
-    for (const entry of byShelf.get(place.shelf.id)!.sort(CATALOG_ORDERS.added)) {
+    for (const entry of place.kept.sort(CATALOG_ORDERS.added)) {
       if (toMove <= 0) break;
       if (!entry.circulating || !plan.isHome(entry, place.shelf.id)) continue;
       const target = roomiest(plan.homesOf(entry), place);
@@ -150,7 +154,7 @@ export function reviewShelves(
       // A dismissed move still counts: the teacher has accepted that much crowding.
       toMove -= entry.circulating;
       if (isDismissed(entry)) continue;
-      plan.takeDown(entry);
+      count(place, -entry.circulating);
       plan.putOn(target, entry, 'OverCapacity');
     }
   }

@@ -6,7 +6,7 @@ export interface Reference {
 }
 
 function to(table: TableName, ...ids: (string | null)[]): Reference[] {
-  return ids.flatMap((id) => (id ? [{ table, id }] : []));
+  return ids.flatMap((id) => (id ? { table, id } : []));
 }
 
 const REFERENCES: { [Table in TableName]: (row: Rows[Table]) => Reference[] } = {

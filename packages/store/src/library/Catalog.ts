@@ -1,5 +1,5 @@
 import type { CatalogOrder } from '@bookcubby/records';
-import { bisect, CATALOG_ORDERS, sortCatalog, type CatalogEntry } from '@bookcubby/rules';
+import { bisect, CATALOG_ORDERS, reorder, sortByTitle, type CatalogEntry } from '@bookcubby/rules';
 
 /** Past this many changed books, sorting afresh beats moving each into place. */
 const MOST_PATCHES = 300;
@@ -31,9 +31,15 @@ export class Catalog {
   sorted(order: CatalogOrder): readonly CatalogEntry[] {
     const list = this.lists.get(order);
     if (list && !list.outdated.size) return list.entries;
-    const entries = list ? this.patched(list, order) : sortCatalog(this.entries.values(), order);
+    const entries = list ? this.patched(list, order) : this.sortedAfresh(order);
     this.lists.set(order, { entries, outdated: new Map() });
     return entries;
+  }
+
+  private sortedAfresh(order: CatalogOrder): CatalogEntry[] {
+    return order === 'title'
+      ? sortByTitle(this.entries.values())
+      : reorder(this.sorted('title'), order);
   }
 
   private patched(list: SortedList, order: CatalogOrder): CatalogEntry[] {
