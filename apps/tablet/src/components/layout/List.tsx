@@ -23,6 +23,8 @@ export function List<Item>({ items, render, header, footer, ...rest }: ListProps
       renderItem={({ item, index }) => render(item, index)}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+      // The tablet's default. A browser's is twice that, all drawn again on each keystroke.
+      drawDistance={250}
       keyboardShouldPersistTaps="handled"
       // Left on, clearing a search would leave the list far down.
       maintainVisibleContentPosition={{ disabled: true }}

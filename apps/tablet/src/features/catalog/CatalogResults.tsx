@@ -1,6 +1,6 @@
 import { letterStops, type CatalogEntry } from '@bookcubby/rules';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button, CardList, EmptyState, Grid, Inline, Stack } from '@/components';
 import { useDeviceChoice } from '@/data';
@@ -26,6 +26,8 @@ export function CatalogResults({ results }: { results: readonly CatalogEntry[] }
   const selected = useBookSelection((selection) => selection.ids);
   const openBookId = usePanes((panes) => panes.bookId);
   const list = useRef<FlashListRef<CatalogEntry>>(null);
+  // The letters cost as much to draw as several rows, so a keystroke does not wait for them.
+  const indexed = useDeferredValue(results);
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, order]);
 
@@ -67,12 +69,22 @@ export function CatalogResults({ results }: { results: readonly CatalogEntry[] }
           />
         )}
       </Stack>
-      {hasIndex && (
-        <LetterIndex
-          stops={letterStops(results, order)}
-          onJump={(index) => void list.current?.scrollToIndex({ index, animated: false })}
-        />
-      )}
+      {hasIndex && <ResultLetters results={indexed} order={order} list={list} />}
     </Inline>
   );
 }
+
+interface LettersProps {
+  results: readonly CatalogEntry[];
+  order: 'title' | 'author';
+  list: RefObject<FlashListRef<CatalogEntry> | null>;
+}
+
+const ResultLetters = memo(function ResultLetters({ results, order, list }: LettersProps) {
+  return (
+    <LetterIndex
+      stops={letterStops(results, order)}
+      onJump={(index) => void list.current?.scrollToIndex({ index, animated: false })}
+    />
+  );
+});
