@@ -20,10 +20,13 @@ async function open(storage: UseStore): Promise<SqlDriver> {
   const connectionSettings = new Set<string>();
 
   async function save(): Promise<void> {
+    const start = performance.now();
     const bytes = database.export();
     // Exporting reopens the connection, which forgets its settings.
     for (const setting of connectionSettings) database.run(setting);
     await set(FILE, bytes, storage);
+    // A tablet writes only what changed, so profiles and the benchmark need to tell this apart.
+    performance.measure('Save the database', { start });
   }
 
   return {
