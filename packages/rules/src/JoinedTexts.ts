@@ -17,7 +17,7 @@ export class JoinedTexts<Item> {
     this.ends = texts.map((text) => (end += text.length + 1));
   }
 
-  /** The items whose text holds a word, in their order. A word has no line break, and isn't empty. */
+  /** The items whose text holds a word, in order. A word is never empty and has no line break. */
   holding(word: string): Item[] {
     const { items, joined, ends } = this;
     const found: Item[] = [];
