@@ -1,9 +1,12 @@
-const path = require('node:path');
-
-const alias = { '@': path.join(__dirname, 'apps/tablet/src') };
+const moduleResolver = {
+  // Relative, since Metro's cache is shared by every checkout on a machine.
+  alias: { '@': './apps/tablet/src' },
+  cwd: __dirname,
+  // The plugin looks for .js files only, and would warn of each TypeScript import.
+  loglevel: 'silent',
+};
 
 module.exports = {
   presets: ['babel-preset-expo'],
-  // The plugin looks for .js files only, and would warn of each TypeScript import.
-  plugins: [['module-resolver', { alias, loglevel: 'silent' }]],
+  plugins: [['module-resolver', moduleResolver]],
 };

@@ -9,6 +9,7 @@ const WINDOWS = {
   landscape: { width: 1180, height: 820 },
   portrait: { width: 820, height: 1180 },
   phone: { width: 390, height: 844 },
+  sideways: { width: 844, height: 390 },
 };
 const REPAINT_MS = 150;
 

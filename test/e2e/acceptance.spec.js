@@ -72,6 +72,7 @@ test('acceptance 5: a checkout marks the copy Out', async ({ teacher }) => {
   await teacher.tap('Check out');
   await teacher.tap('Maya R.');
   await teacher.tap('Check out 1 book');
+  await teacher.seesRow('Check out books');
   await teacher.tap('Done');
 
   await teacher.seesRow('Copy 1, Out, Maya R., due Mar 15');
@@ -178,6 +179,7 @@ test('acceptance 11: everything works offline, with no request made', async ({
   await teacher.tap('Check out');
   await teacher.showCamera(CHARLOTTE);
   await teacher.tap('Check out 1 book');
+  await teacher.seesRow('Check out books');
   await teacher.tap('Done');
 
   await teacher.sees('Current loans · 1');

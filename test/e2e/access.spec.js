@@ -38,7 +38,7 @@ test('a book is added, lent and returned by keyboard alone', async ({ teacher, p
 
   await press('Scan ISBN');
   await expect(teacher.find('textbox', 'Type an ISBN')).toBeFocused();
-  await page.keyboard.type(`${CHARLOTTE}\nCharlotte’s Web\nE. B. White`);
+  await page.keyboard.type(`${CHARLOTTE}\nCharlotte’s Web`);
   await press('Save');
   await press('Students', 'tab');
   await press('Add Student');

@@ -5,7 +5,14 @@ test('every field is saved, with a genre and a shelf made on the way', async ({
   page,
 }) => {
   await teacher.tap('Add Book');
-  await page.keyboard.type('Bunnicula\nDeborah Howe\nJames Howe\n\nfunny,dogs');
+  for (const [field, keys] of [
+    ['Title', 'Bunnicula\n'],
+    ['Authors', 'Deborah Howe\nJames Howe\n\n'],
+    ['Tags', 'funny,dogs'],
+  ]) {
+    await expect(teacher.find('textbox', field)).toBeFocused();
+    await page.keyboard.type(keys);
+  }
   await teacher.tap('New genre');
   await teacher.type('Genre name', 'Mystery');
   await teacher.tap('Add genre');

@@ -20,6 +20,7 @@ for (const [shape, viewport] of [['wide'], ['narrow', PORTRAIT]]) {
     await teacher.tap('Theo K.');
     await teacher.handScan(HOLES);
     await teacher.tap('Check out 1 book');
+    await teacher.seesRow('Check out books');
     await teacher.tap('Done');
 
     await teacher.sees('3 out');
@@ -33,6 +34,7 @@ test('a book held up for three seconds takes one copy', async ({ teacher, page, 
   await teacher.tap('Maya R.');
   await page.waitForTimeout(3000);
   await teacher.tap('Check out 1 book');
+  await teacher.seesRow('Check out books');
   await teacher.tap('Done');
 
   await teacher.sees('1 out');
@@ -54,6 +56,7 @@ test('a book is found by search and lent until a chosen day, and Undo leaves no 
   await teacher.sees('“Holes” checked out to Maya R., due Mar 4');
 
   await teacher.tap('Undo');
+  await teacher.tap('Remove Holes');
   await teacher.tap('Done');
   await teacher.openBook('Holes');
   await teacher.seesRow('Checkout history 0');
@@ -78,7 +81,7 @@ test('"All copies out" names the holder, and one tap passes the book on', async 
   await teacher.sees('All copies out');
   await expect(teacher.find('button', 'Check out books')).toBeDisabled();
   await teacher.tap('Return and lend, Theo K.');
-  await teacher.tap('Check out 1 book');
+  await teacher.sees('“Book 1” checked out to Maya R.');
   await teacher.tap('Done');
 
   await teacher.seesRow('Book 1, Maya R., due Mar 15');
@@ -96,4 +99,49 @@ test('an unknown ISBN is added with just a title and lent at once', async ({ tea
   await teacher.tap('Done');
 
   await teacher.seesRow('Charlotte’s Web, Maya R., due Mar 15');
+});
+
+test('an unknown ISBN goes to the imported book of that title, and makes no second one', async ({
+  teacher,
+  page,
+}) => {
+  await teacher.importBooks([{ Title: 'Charlotte’s Web', Copies: 2 }, { Title: 'Hoot' }]);
+  await teacher.goTo('Circulation');
+  await teacher.tap('Check out');
+  await teacher.tap('Maya R.');
+  await teacher.handScan(madeUpIsbn(99));
+  await page.keyboard.type('hoo');
+  await teacher.tap('It’s this one: Hoot');
+  await teacher.seesRow('Remove Hoot');
+  await teacher.handScan(CHARLOTTE);
+  await page.keyboard.type('charlottes web');
+  await teacher.tap('Check out 2 books');
+  await teacher.sees('2 books checked out');
+  await teacher.tap('Done');
+
+  await teacher.goTo('Library');
+  await teacher.type(/^Search/, CHARLOTTE);
+  await teacher.seesRow(/^Charlotte’s Web.*1 of 2 in$/);
+  await teacher.sees('1 of 9 books');
+});
+
+test('no scanned book leaves the screen unrecorded without a word', async ({ teacher }) => {
+  await teacher.tap('Check out');
+  await teacher.tap('Maya R.');
+  await teacher.handScan(HOLES);
+  await teacher.handScan(CHARLOTTE);
+  await teacher.tap('Done');
+  await teacher.tap('Keep editing');
+  await teacher.tap('Check out 1 book');
+
+  await teacher.sees('Already has · 1');
+  await expect(teacher.find('textbox', 'Title of the new book')).toBeVisible();
+});
+
+test('the hand scanner is heard again after a tap on blank space', async ({ teacher, page }) => {
+  await teacher.tap('Check out');
+  await teacher.tap('Maya R.');
+  await page.mouse.click(800, 600);
+
+  await expect(teacher.find('textbox', 'Type an ISBN')).toBeFocused();
 });

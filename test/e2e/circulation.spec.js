@@ -9,11 +9,14 @@ test.beforeEach(async ({ teacher }) => {
   await teacher.lend('Maya R.', HOLES);
 });
 
-test('a loan is extended by the loan period, three times at most', async ({ teacher }) => {
+test('a loan is extended by the loan period, three times at most', async ({ teacher, page }) => {
   await teacher.goTo('Settings');
-  await teacher.type('Loan period in days', '61');
+  await teacher.type('Loan period in days', '');
+  await page.keyboard.type('61\n');
+  await teacher.sees('14 days');
   await teacher.sees('Use a whole number from 1 to 60');
   await teacher.type('Loan period in days', '7');
+  await page.keyboard.press('Enter');
   await teacher.sees('7 days');
   await teacher.goTo('Circulation');
 
@@ -70,7 +73,7 @@ test('Quick Return asks whose copy it is without holding up the line', async ({ 
   await teacher.handScan(CHARLOTTE);
   await teacher.sees('“Charlotte’s Web” isn’t checked out.');
   await teacher.handScan(madeUpIsbn(1));
-  await teacher.sees('This book isn’t in the catalog.');
+  await teacher.sees('This barcode isn’t in the catalog.');
 
   await teacher.tap('Undo Charlotte’s Web');
   await teacher.tap('Done');
@@ -87,4 +90,44 @@ test('Quick Return offers Found for a lost book', async ({ teacher }) => {
   await teacher.tap('Found, Maya R.');
 
   await teacher.sees('Returned just now · 1');
+});
+
+test('a double tap on Return does not also return the row that slides up', async ({ teacher }) => {
+  await teacher.lend('Theo K.', CHARLOTTE);
+  await teacher.find('button', /^Return Holes/).dblclick({ delay: 50 });
+  await teacher.sees('“Holes” returned');
+
+  await teacher.restart();
+  await teacher.goTo('Circulation');
+  await teacher.sees('1 out · 0 overdue · 1 returned today');
+});
+
+test('Quick Return counts each scan of a class set', async ({ teacher }) => {
+  await teacher.lend('Theo K.', HOLES);
+  await teacher.tap('Quick Return');
+  await teacher.enterIsbn(HOLES);
+  await teacher.handScan(HOLES);
+  await teacher.sees('2 scans');
+  await teacher.tap('Return, Theo K.');
+  await teacher.tap('Return, Maya R.');
+
+  await teacher.sees('Returned just now · 2');
+});
+
+test('Quick Return learns the ISBN of a book that was lent without one', async ({ teacher }) => {
+  await teacher.importBooks([{ Title: 'Hoot' }]);
+  await teacher.openBook('Hoot');
+  await teacher.tap('Check out');
+  await teacher.tap('Theo K.');
+  await teacher.tap('Check out 1 book');
+  await teacher.sees('checked out to Theo K.');
+  await teacher.tap('Done');
+  await teacher.goTo('Circulation');
+  await teacher.tap('Quick Return');
+  await teacher.enterIsbn(madeUpIsbn(1));
+  await teacher.tap('Return Hoot, Theo K.');
+  await teacher.sees('Returned just now · 1');
+
+  await teacher.enterIsbn(madeUpIsbn(1));
+  await teacher.sees('“Hoot” isn’t checked out.');
 });

@@ -72,6 +72,7 @@ test('Book Detail names the readers that a book would suit', async ({ teacher })
   await teacher.openBook('Holes');
   await teacher.tap('Lend to Maya R., score 100');
   await teacher.tap('Check out 1 book');
+  await teacher.seesRow('Check out books');
   await teacher.tap('Done');
 
   await teacher.seesRow(/^Copy 1, Out/);

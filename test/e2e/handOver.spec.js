@@ -31,7 +31,7 @@ test('a student can borrow, but sees no tabs, overrides or other children’s lo
   await expect(teacher.find('button', 'Check out 6 books')).toBeDisabled();
   await teacher.tap('Remove Book 6');
   await teacher.tap('Check out 5 books');
-  await teacher.sees('All set! Due back Mar 15.');
+  await teacher.sees('The rest are yours. Due back Mar 15.');
   await teacher.seesNo('Undo');
 });
 
@@ -50,5 +50,25 @@ test('the lock outlasts a restart, and only the PIN lifts it', async ({ teacher 
 test('the lock lapses at midnight', async ({ teacher, page }) => {
   await page.clock.fastForward('15:00:01');
 
+  await expect(teacher.find('tab', 'Settings')).toBeVisible();
+});
+
+test('a teacher called over to help finds the child’s books still there', async ({ teacher }) => {
+  await teacher.tap('Maya R.');
+  await teacher.handScan(HOLES);
+  await teacher.tap('Teacher');
+  await teacher.type('PIN', '2468');
+
+  await teacher.seesRow('Return and lend, Theo K.');
+});
+
+test('five wrong PINs bring a minute’s pause', async ({ teacher, page }) => {
+  await teacher.tap('Teacher');
+  for (const guess of ['0000', '1111', '2222', '3333', '4444', '2468'])
+    await teacher.type('PIN', guess);
+  await teacher.sees('Too many tries');
+
+  await page.clock.fastForward('01:00');
+  await teacher.type('PIN', '2468');
   await expect(teacher.find('tab', 'Settings')).toBeVisible();
 });

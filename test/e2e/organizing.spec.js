@@ -15,10 +15,11 @@ async function manage(teacher, kind) {
 
 test('200 books are moved in one action, and moved back by Undo', async ({ teacher }) => {
   await teacher.importBooks(numberedBooks(200, { Shelf: 'OLD' }));
-  await teacher.addShelf('NEW');
   await selectAll(teacher);
   await teacher.tap('Set shelf');
-  await teacher.tap('NEW', 'radio');
+  await teacher.tap('New shelf');
+  await teacher.type('Code', 'NEW');
+  await teacher.tap('Save shelf');
   await teacher.sees('200 books moved to NEW');
   await teacher.seesRow(/^Book 1,.*shelf NEW/);
 

@@ -38,3 +38,16 @@ test('an ISBN wins over a store barcode beside it, whichever is read first', () 
   expect(eventsFrom(frames(2, STORE_CODE), frames(20, STORE_CODE, BOOK))).toEqual([BOOK]);
   expect(eventsFrom(frames(2, BOOK), frames(20, STORE_CODE))).toEqual([BOOK]);
 });
+
+test('a book that is still there when the camera comes back on is the same showing', () => {
+  jest.useFakeTimers();
+  const watcher = new BarcodeWatcher();
+  const report = jest.fn();
+  watcher.see(BOOK, report);
+  watcher.pause();
+  jest.advanceTimersByTime(20_000);
+  watcher.resume();
+  watcher.see(BOOK, report);
+
+  expect(report).toHaveBeenCalledTimes(1);
+});

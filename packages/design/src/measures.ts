@@ -4,7 +4,7 @@ export type Space = keyof typeof SPACE;
 export const RADIUS = { sm: 8, md: 12, lg: 16, xl: 24, round: 999 } as const;
 
 /** Least heights, so that large text can grow them. */
-export const HEIGHT = { chip: 36, control: 48, line: 52, row: 72 } as const;
+export const HEIGHT = { chip: 36, control: 48, line: 52, row: 72, roomyWindow: 500 } as const;
 
 export const WIDTH = {
   /** Below this a window is laid out as a phone. */

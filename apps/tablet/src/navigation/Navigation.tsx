@@ -1,6 +1,11 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useIsHandedOver } from '@/data';
 import { CheckoutScreen } from '@/screens/circulation/CheckoutScreen';
@@ -11,6 +16,7 @@ import { ImportBooksScreen } from '@/screens/library/ImportBooksScreen';
 import { RestoreScreen } from '@/screens/settings/RestoreScreen';
 import { AddClassScreen } from '@/screens/students/AddClassScreen';
 import { StudentFormScreen } from '@/screens/students/StudentFormScreen';
+import { hasPile } from '@/state/checkoutDraft';
 import { useTheme } from '@/theme';
 import type { TaskParams } from './routes';
 import { Tabs } from './Tabs';
@@ -19,6 +25,7 @@ const { Navigator, Screen } = createNativeStackNavigator<TaskParams>();
 
 export function Navigation(): ReactNode {
   const { scheme, colors } = useTheme();
+  const container = useNavigationContainerRef();
   const isHandedOver = useIsHandedOver();
   const animation = useReducedMotion() ? 'none' : 'fade_from_bottom';
   const theme: Theme = {
@@ -26,9 +33,23 @@ export function Navigation(): ReactNode {
     dark: scheme === 'dark',
     colors: { ...DefaultTheme.colors, background: colors.page },
   };
+
+  // A teacher called over to help lands on the child's books, not on the Library.
+  useEffect(() => {
+    if (!isHandedOver && hasPile() && container.isReady()) container.navigate('Checkout');
+  }, [isHandedOver, container]);
+
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Navigator screenOptions={{ headerShown: false, animation, animationDuration: 200 }}>
+    <NavigationContainer ref={container} theme={theme} documentTitle={{ enabled: false }}>
+      {/* A stray swipe must not end a task. Each has its own Done or Cancel. */}
+      <Navigator
+        screenOptions={{
+          headerShown: false,
+          gestureEnabled: false,
+          animation,
+          animationDuration: 200,
+        }}
+      >
         {/* While a student has the tablet no other screen exists, so nothing can lead to one. */}
         {isHandedOver ? (
           <Screen name="HandedOver" component={CheckoutScreen} />

@@ -19,7 +19,7 @@ export const TABS: { home: TabHome; icon: IconName }[] = [
 /** A rail on a wide window, and otherwise a bar along the bottom. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
-  const { isWide } = useWindowShape();
+  const { isWide, isShort } = useWindowShape();
   const { overdue } = useCirculation();
 
   const tabs = state.routes.map((route, index) => {
@@ -39,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         aria-selected={isCurrent}
         aria-label={alarms ? `${home}, ${alarms} overdue` : home}
         onPress={open}
-        style={[styles.tab, !isWide && styles.barTab]}
+        style={[styles.tab, !isWide && styles.barTab, !isWide && isShort && styles.lowTab]}
       >
         <View style={[styles.pill, isCurrent && styles.current]}>
           <Icon name={icon} size={22} color={ink} />
@@ -90,6 +90,7 @@ const useStyles = themedStyles((colors) => ({
   logo: { alignItems: 'center', paddingVertical: SPACE.xl },
   tab: { alignItems: 'center', gap: SPACE.xs, paddingVertical: SPACE.sm },
   barTab: { flex: 1, maxWidth: 132 },
+  lowTab: { maxWidth: 160, flexDirection: 'row' },
   pill: {
     width: 56,
     height: 32,

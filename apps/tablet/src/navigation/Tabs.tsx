@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWindowShape } from '@/responsive';
 import { Pages } from './Pages';
@@ -23,9 +24,17 @@ export function Tabs(): ReactNode {
     >
       {TABS.map(({ home }) => (
         <Screen key={home} name={`${home}Tab`}>
-          {() => <Pages home={home} />}
+          {() => (
+            <KeyboardAvoidingView behavior="padding" style={styles.tab}>
+              <Pages home={home} />
+            </KeyboardAvoidingView>
+          )}
         </Screen>
       ))}
     </Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  tab: { flex: 1 },
+});

@@ -1,19 +1,26 @@
-import { SPACE, WIDTH } from '@bookcubby/design';
+import { HEIGHT, SPACE, WIDTH } from '@bookcubby/design';
 import { useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
 export interface WindowShape {
   isPhone: boolean;
   isWide: boolean;
+  /** A phone on its side. */
+  isShort: boolean;
+  /** Whether a task's two panes stand side by side. */
+  isSplit: boolean;
   /** The space between a page's edge and its content. */
   gutter: number;
 }
 
 /** Layout follows the window, not the device, so split screen and rotation need nothing more. */
 export function useWindowShape(): WindowShape {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isPhone = width < WIDTH.roomy;
-  return { isPhone, isWide: width >= WIDTH.wide, gutter: isPhone ? SPACE.lg : SPACE.xl };
+  const isWide = width >= WIDTH.wide;
+  const isShort = height < HEIGHT.roomyWindow;
+  const gutter = isPhone || isShort ? SPACE.lg : SPACE.xl;
+  return { isPhone, isWide, isShort, isSplit: isWide || (isShort && !isPhone), gutter };
 }
 
 /** The width of the view that is given the handler. A hidden view keeps its last width. */

@@ -6,36 +6,53 @@ export interface UnknownBook {
 }
 
 export interface CheckoutDraft {
+  /** The class whose names are showing. */
+  classKey: string | null;
   studentId: string | null;
   bookIds: readonly string[];
   /** Scanned, but not in the catalog until they are given a title. */
   unknown: readonly UnknownBook[];
+  search: string;
   /** Null means the usual loan period. */
   dueDate: string | null;
 }
 
-const BLANK: CheckoutDraft = { studentId: null, bookIds: [], unknown: [], dueDate: null };
+const BLANK: CheckoutDraft = {
+  classKey: null,
+  studentId: null,
+  bookIds: [],
+  unknown: [],
+  search: '',
+  dueDate: null,
+};
 
 export const useCheckoutDraft = create<CheckoutDraft>(() => BLANK);
 
+export const changeCheckout: (change: Partial<CheckoutDraft>) => void = useCheckoutDraft.setState;
+
 export function startCheckout(prefilled?: Partial<CheckoutDraft>): void {
-  useCheckoutDraft.setState({ ...BLANK, ...prefilled });
+  changeCheckout({ ...BLANK, ...prefilled });
 }
 
-export function setBorrower(studentId: string | null): void {
-  useCheckoutDraft.setState({ studentId });
+/** Clears all that belonged to one child. The class and the due date stay. */
+export function callNextChild(): void {
+  useCheckoutDraft.setState(({ classKey, dueDate }) => ({ ...BLANK, classKey, dueDate }));
 }
 
-export function setDueDate(dueDate: string): void {
-  useCheckoutDraft.setState({ dueDate });
+export function hasPile(
+  { bookIds, unknown }: CheckoutDraft = useCheckoutDraft.getState(),
+): boolean {
+  return bookIds.length + unknown.length > 0;
 }
 
 export function addToPile(bookId: string): void {
   useCheckoutDraft.setState(({ bookIds }) => ({ bookIds: [...new Set([bookId, ...bookIds])] }));
 }
 
-export function removeFromPile(bookId: string): void {
-  useCheckoutDraft.setState(({ bookIds }) => ({ bookIds: bookIds.filter((id) => id !== bookId) }));
+export function removeFromPile(...goneIds: string[]): void {
+  useCheckoutDraft.setState(({ bookIds }) => ({
+    bookIds: bookIds.filter((id) => !goneIds.includes(id)),
+  }));
 }
 
 export function addUnknown(isbn13: string): void {
@@ -56,9 +73,4 @@ export function removeUnknown(isbn13: string): void {
   useCheckoutDraft.setState(({ unknown }) => ({
     unknown: unknown.filter((book) => book.isbn13 !== isbn13),
   }));
-}
-
-/** Only the teacher may add to the catalog. */
-export function clearForStudent(): void {
-  useCheckoutDraft.setState({ unknown: [] });
 }

@@ -1,6 +1,7 @@
 import type { CatalogFilters } from '@bookcubby/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { Keyboard } from 'react-native';
 import { useWindowShape } from '@/responsive';
 import { stopSelecting } from '@/state/bookSelection';
 import { resetCatalogQuery } from '@/state/catalogQuery';
@@ -23,7 +24,10 @@ export function useGo(): Go {
   const { isWide } = useWindowShape();
   return useMemo(() => {
     type Destination = ReactNavigation.RootParamList['Tabs'];
-    const open = (tab: Destination): void => navigation.navigate('Tabs', tab, BACK_TO);
+    const open = (tab: Destination): void => {
+      Keyboard.dismiss();
+      navigation.navigate('Tabs', tab, BACK_TO);
+    };
     const toLibrary = (): void =>
       open({ screen: 'LibraryTab', params: { screen: 'Library', ...BACK_TO } });
     const toStudents = (): void =>

@@ -4,3 +4,4 @@ export * from './Logo';
 export * from './Stack';
 export * from './Tappable';
 export * from './Text';
+export * from './useSpoken';

@@ -22,6 +22,8 @@ export interface ButtonProps {
   icon?: IconName;
   iconOnly?: boolean;
   disabled?: boolean;
+  /** See `Tappable`. */
+  leaves?: boolean;
   /** Shares out the room that its row has left. */
   grow?: boolean;
 }
@@ -43,6 +45,7 @@ export function Button(props: ButtonProps): ReactNode {
       aria-label={spokenLabel ?? label}
       onPress={onPress}
       disabled={disabled}
+      leaves={props.leaves}
       style={[styles.button, styles[variant], iconOnly && styles.iconOnly, grow && styles.grow]}
     >
       {icon && <Icon name={icon} color={INKS[variant]} />}

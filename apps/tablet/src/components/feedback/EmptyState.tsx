@@ -2,6 +2,7 @@ import { RADIUS, SPACE, TONES, WIDTH, type Tone } from '@bookcubby/design';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, Inline, Stack, Text, type IconName } from '@/components/basics';
+import { useWindowShape } from '@/responsive';
 import { useTheme } from '@/theme';
 
 interface Props {
@@ -18,14 +19,16 @@ interface Props {
 export function EmptyState(props: Props): ReactNode {
   const { title, message, icon = 'info', picture, tone = 'accent', children } = props;
   const { colors } = useTheme();
+  const { isShort } = useWindowShape();
   return (
     <ScrollView contentContainerStyle={styles.middle} keyboardShouldPersistTaps="handled">
       <Stack gap="xl" align="center" style={styles.column}>
-        {picture ?? (
-          <View style={[styles.tile, { backgroundColor: colors[TONES[tone].ground] }]}>
-            <Icon name={icon} size={32} color={TONES[tone].ink} />
-          </View>
-        )}
+        {!isShort &&
+          (picture ?? (
+            <View style={[styles.tile, { backgroundColor: colors[TONES[tone].ground] }]}>
+              <Icon name={icon} size={32} color={TONES[tone].ink} />
+            </View>
+          ))}
         <Stack gap="sm">
           <Text type="heading" role="heading" centered>
             {title}

@@ -15,6 +15,7 @@ export function Meter({ label, fraction, color = 'accentFill' }: Props): ReactNo
   const percent = Math.round(Math.min(fraction, 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,7 +1,7 @@
 import { HEIGHT, RADIUS, SPACE, TONES, type Tone } from '@bookcubby/design';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, Inline, Stack, Text, type IconName } from '@/components/basics';
+import { Icon, Inline, Stack, Text, useSpoken, type IconName } from '@/components/basics';
 import { useTheme } from '@/theme';
 
 interface Props {
@@ -17,6 +17,7 @@ export function Notice({ title, detail, tone = 'accent', icon, children }: Props
   const { colors } = useTheme();
   const { ink, ground } = TONES[tone];
   const isAlarm = tone === 'warning' || tone === 'danger';
+  useSpoken(isAlarm ? title : undefined);
   return (
     <Inline
       wrap

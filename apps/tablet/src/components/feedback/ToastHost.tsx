@@ -1,8 +1,9 @@
 import { HEIGHT, RADIUS, SPACE, WIDTH } from '@bookcubby/design';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, Inline, Tappable, Text } from '@/components/basics';
+import { Icon, Inline, Tappable, Text, useSpoken } from '@/components/basics';
+import { useWindowShape } from '@/responsive';
 import { dismissToast, useToast } from '@/state/toast';
 import { themedStyles } from '@/theme';
 
@@ -13,18 +14,26 @@ const LIFT = 88;
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const { isWide } = useWindowShape();
   const toast = useToast();
+  useSpoken(toast?.message);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(dismissToast, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-      <View role="status" style={[styles.slot, { marginBottom: bottom + LIFT }]}>
+      <View
+        role="status"
+        style={[
+          styles.slot,
+          isWide && styles.corner,
+          { marginBottom: bottom + (isWide ? SPACE.lg : LIFT) },
+        ]}
+      >
         {toast && (
           <Inline gap="none" style={styles.toast}>
             {toast.isFailure ? (
@@ -60,9 +69,22 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  slot: { maxWidth: '100%', paddingHorizontal: SPACE.lg, pointerEvents: 'box-none' },
-  toast: {
+  slot: {
+    width: '100%',
     maxWidth: WIDTH.sheet,
+    alignItems: 'center',
+    paddingHorizontal: SPACE.lg,
+    pointerEvents: 'box-none',
+  },
+  // Under the rail or the scanner, where there is least to tap.
+  corner: {
+    alignSelf: 'flex-start',
+    width: '40%',
+    maxWidth: WIDTH.scannerPane,
+    alignItems: 'flex-start',
+  },
+  toast: {
+    maxWidth: '100%',
     paddingLeft: SPACE.lg,
     borderRadius: RADIUS.lg,
     backgroundColor: colors.toast,

@@ -1,7 +1,7 @@
 import { HEIGHT, RADIUS, SPACE } from '@bookcubby/design';
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { Inline, Stack, Text } from '@/components/basics';
+import { Inline, Stack, Text, useSpoken } from '@/components/basics';
 import { Button, type ButtonProps } from '@/components/controls';
 import { themedStyles } from '@/theme';
 
@@ -18,6 +18,7 @@ export function Field({
   hint,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useSpoken(error);
   return (
     <Stack gap="xs">
       <Text type="label">{label}</Text>

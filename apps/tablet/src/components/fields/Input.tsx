@@ -1,8 +1,8 @@
 import { HEIGHT, SPACE, TYPE } from '@bookcubby/design';
-import { createContext, use, type ReactNode, type Ref } from 'react';
+import { createContext, use, useRef, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { themedStyles, useTheme } from '@/theme';
-import { useKeyboardClaim } from './keyboardClaims';
+import { reportFocusDropped, useKeyboardClaim } from './keyboard';
 
 /**
  * Gets the first look at a field's text when Return is pressed. To claim the key press, it gives
@@ -28,6 +28,7 @@ export function Input(props: InputProps): ReactNode {
   const { colors, scheme } = useTheme();
   const offerReturn = use(ReturnKeyContext);
   const claimKeyboard = useKeyboardClaim();
+  const lastKey = useRef('');
 
   function change(text: string): void {
     const gainedLine = text.endsWith('\n') && text.length > (rest.value?.length ?? 0);
@@ -43,6 +44,8 @@ export function Input(props: InputProps): ReactNode {
   function changeFocus(isFocused: boolean): void {
     claimKeyboard(isFocused);
     onFocusChange?.(isFocused);
+    if (!isFocused && lastKey.current !== 'Tab') reportFocusDropped();
+    lastKey.current = '';
   }
 
   return (
@@ -56,6 +59,7 @@ export function Input(props: InputProps): ReactNode {
       placeholderTextColor={colors.secondary}
       cursorColor={colors.accentFill}
       onChangeText={change}
+      onKeyPress={({ nativeEvent }) => (lastKey.current = nativeEvent.key)}
       onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
       onFocus={() => changeFocus(true)}
       onBlur={() => changeFocus(false)}

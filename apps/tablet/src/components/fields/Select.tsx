@@ -1,6 +1,6 @@
 import { HEIGHT, SPACE } from '@bookcubby/design';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
 import { Icon, Inline, Text } from '@/components/basics';
 import { Button } from '@/components/controls';
@@ -67,7 +67,7 @@ export function Select<Value extends string | number | null>(props: Props<Value>
               }}
               pickerProps={{
                 'aria-label': label,
-                prompt: label,
+                ...(Platform.OS === 'android' && { accessibilityLabel: label, prompt: label }),
                 itemStyle: { color: colors.text },
                 onFocus: () => setFocused(true),
                 onBlur: () => setFocused(false),

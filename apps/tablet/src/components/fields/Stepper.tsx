@@ -10,15 +10,28 @@ interface Props {
   /** The number as typed, which may be empty or out of range. */
   value: string;
   onChange: (typed: string) => void;
+  /** Called after a step, and when typing ends. */
+  onSettle?: (typed: string) => void;
   min: number;
   max: number;
   error?: string;
 }
 
-export function Stepper({ label, value, onChange, min, max, error }: Props): ReactNode {
+export function Stepper({ label, value, onChange, onSettle, min, max, error }: Props): ReactNode {
   const [isFocused, setFocused] = useState(false);
   const number = Math.round(Number(value)) || 0;
-  const stepTo = (next: number): void => onChange(String(Math.min(Math.max(next, min), max)));
+
+  function stepTo(next: number): void {
+    const stepped = String(Math.min(Math.max(next, min), max));
+    onChange(stepped);
+    onSettle?.(stepped);
+  }
+
+  function changeFocus(hasFocus: boolean): void {
+    setFocused(hasFocus);
+    if (!hasFocus) onSettle?.(value);
+  }
+
   return (
     <FieldBox focused={isFocused} error={error} style={styles.box}>
       <Inline gap="none" grow style={styles.overBorder}>
@@ -34,7 +47,7 @@ export function Stepper({ label, value, onChange, min, max, error }: Props): Rea
           label={label}
           value={value}
           onChange={onChange}
-          onFocusChange={setFocused}
+          onFocusChange={changeFocus}
           inputMode="numeric"
           selectTextOnFocus
           style={styles.number}

@@ -6,5 +6,5 @@ export * from './Stepper';
 export * from './TextField';
 export * from './ToggleCloud';
 export * from './TokenField';
-export * from './keyboardClaims';
+export * from './keyboard';
 export * from './useField';

@@ -2,7 +2,6 @@ import { RADIUS, SPACE } from '@bookcubby/design';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
-import { useMeasuredWidth } from '@/responsive';
 import { themedStyles } from '@/theme';
 
 export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
@@ -63,32 +62,6 @@ export function CardSlice({ isFirst, isLast, children }: SliceProps): ReactNode 
   );
 }
 
-interface GridProps<Item> extends Omit<ListProps<Item>, 'render'> {
-  /** The least width of a tile. As many columns as fit share out the rest. */
-  tileWidth: number;
-  render: (item: Item, width: number) => ReactElement;
-}
-
-export function Grid<Item>({ tileWidth, render, header, ...list }: GridProps<Item>): ReactNode {
-  const styles = useStyles();
-  const [width, onLayout] = useMeasuredWidth();
-  const columns = Math.max(1, Math.floor(width / (tileWidth + SPACE.lg)));
-  return (
-    <View onLayout={onLayout} style={styles.grid}>
-      {width > 0 && (
-        <List
-          numColumns={columns}
-          header={header && <View style={styles.gridHeader}>{header}</View>}
-          render={(item) => (
-            <View style={styles.cell}>{render(item, width / columns - SPACE.lg)}</View>
-          )}
-          {...list}
-        />
-      )}
-    </View>
-  );
-}
-
 const useStyles = themedStyles((colors) => ({
   content: { paddingBottom: SPACE.xl },
   header: { paddingHorizontal: 1, paddingBottom: SPACE.md },
@@ -106,7 +79,4 @@ const useStyles = themedStyles((colors) => ({
     borderBottomLeftRadius: RADIUS.lg,
     borderBottomRightRadius: RADIUS.lg,
   },
-  grid: { flex: 1, marginHorizontal: -SPACE.sm },
-  gridHeader: { paddingHorizontal: SPACE.sm - 1, paddingBottom: SPACE.xs },
-  cell: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.lg },
 }));

@@ -17,20 +17,28 @@ interface Props {
 
 /** A screen inside a tab: a large title, a line of counts, its actions, then its content. */
 export function Page({ title, facts, actions, onBack, children }: Props): ReactNode {
-  const { gutter, isPhone } = useWindowShape();
+  const { gutter, isPhone, isShort } = useWindowShape();
   const { top } = useSafeAreaInsets();
-  const factLine = facts && (
+  const factLine = facts && !isShort && (
     <Text type="overline" color="secondary" lines={isPhone ? 2 : 1}>
       {facts.filter(Boolean).join(' · ')}
     </Text>
   );
   return (
-    <Stack gap="md" grow style={{ paddingTop: top + gutter, paddingHorizontal: gutter }}>
-      <Stack gap={onBack ? 'sm' : 'xs'} style={!isPhone && styles.header}>
+    <Stack
+      gap={isShort ? 'xs' : 'md'}
+      grow
+      style={{ paddingTop: top + (isShort ? SPACE.xs : gutter), paddingHorizontal: gutter }}
+    >
+      <Stack gap={onBack ? 'sm' : 'xs'} style={!isPhone && !isShort && styles.header}>
         <Inline gap="md" style={styles.titleRow}>
           {onBack && <Button label="Back" icon="back" iconOnly onPress={onBack} />}
           <Stack gap="xs" grow>
-            <Text type={isPhone && onBack ? 'heading' : 'title'} role="heading" lines={1}>
+            <Text
+              type={isShort || (isPhone && onBack) ? 'heading' : 'title'}
+              role="heading"
+              lines={1}
+            >
               {title}
             </Text>
             {!isPhone && factLine}

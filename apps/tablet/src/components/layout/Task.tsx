@@ -1,15 +1,18 @@
 import { HEIGHT, SPACE, WIDTH } from '@bookcubby/design';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Inline, Text } from '@/components/basics';
 import { useWindowShape } from '@/responsive';
+import { dismissToast } from '@/state/toast';
 import { themedStyles } from '@/theme';
 
 /** A screen that covers the tabs until a job is done. It holds one pane, or two side by side. */
 export function Task({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
+  // An earlier Undo could take away the very record that this task is about.
+  useEffect(dismissToast, []);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -34,14 +37,14 @@ interface PaneProps {
 
 export function TaskPane({ title, actions, footer, side, children }: PaneProps): ReactNode {
   const styles = useStyles();
-  const { gutter, isWide } = useWindowShape();
+  const { gutter, isSplit } = useWindowShape();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View
       role="region"
       aria-label={title}
       style={[
-        side && isWide ? styles.side : styles.main,
+        side && isSplit ? styles.side : styles.main,
         { paddingTop: top, paddingBottom: bottom },
       ]}
     >

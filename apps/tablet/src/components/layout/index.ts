@@ -1,6 +1,7 @@
 export * from './Card';
 export * from './Columns';
 export * from './DetailPage';
+export * from './Grid';
 export * from './List';
 export * from './ListDetail';
 export * from './Page';

@@ -1,8 +1,17 @@
 import { RADIUS, SPACE, WIDTH } from '@bookcubby/design';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  TextInput,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Inline, Text } from '@/components/basics';
+import { raiseKeyboardOnAndroid } from '@/components/fields';
 import { themedStyles } from '@/theme';
 import { OverlayContent } from './OverlayContent';
 
@@ -18,10 +27,15 @@ interface Props {
 export function Dialog({ title, message, actions, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // Android would not tell the dialog about a keyboard that is already up.
+  useLayoutEffect(() => {
+    if (Platform.OS === 'android') Keyboard.dismiss();
+  }, []);
   return (
     <Modal
       aria-label={title}
       onRequestClose={onClose}
+      onShow={() => raiseKeyboardOnAndroid(() => TextInput.State.currentlyFocusedInput())}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

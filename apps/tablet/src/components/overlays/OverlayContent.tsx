@@ -2,8 +2,13 @@ import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useKeyboardClaim } from '@/components/fields';
 
-/** iOS will not present another overlay, or a system picker, while one is still leaving. */
 const IOS_LEAVING_MS = 150;
+
+/** While one overlay is leaving, iOS will not present or dismiss another, or a system picker. */
+export function afterLeaving(next: () => unknown): void {
+  if (Platform.OS === 'ios') setTimeout(next, IOS_LEAVING_MS);
+  else next();
+}
 
 const CloseContext = createContext(() => {});
 
@@ -12,8 +17,7 @@ export function useCloseThen(): (next?: () => unknown) => void {
   const close = use(CloseContext);
   return (next = () => {}) => {
     close();
-    if (Platform.OS === 'ios') setTimeout(next, IOS_LEAVING_MS);
-    else next();
+    afterLeaving(next);
   };
 }
 

@@ -1,6 +1,7 @@
 import { memo, useState, type ReactNode } from 'react';
-import { Button, Notice } from '@/components';
+import { Button, Inline, Notice } from '@/components';
 import { useToday } from '@/data';
+import { useWindowShape } from '@/responsive';
 import { useBackUp } from './useBackUp';
 import { useLastBackup } from './useLastBackup';
 
@@ -9,7 +10,8 @@ export const BackupReminder = memo(function BackupReminder(): ReactNode {
   const { isDue, summary } = useLastBackup();
   const backUp = useBackUp();
   const [putOffOn, setPutOffOn] = useState<string>();
-  if (!isDue || putOffOn === today) return null;
+  const { isShort } = useWindowShape();
+  if (!isDue || isShort || putOffOn === today) return null;
   return (
     <Notice
       icon="backup"
@@ -17,10 +19,10 @@ export const BackupReminder = memo(function BackupReminder(): ReactNode {
       detail={`${summary}. This tablet holds the only copy.`}
     >
       {!backUp.isRunning && (
-        <>
+        <Inline>
           <Button label="Later" variant="link" onPress={() => setPutOffOn(today)} />
           <Button label="Back up now" onPress={backUp.start} />
-        </>
+        </Inline>
       )}
       {backUp.status}
     </Notice>

@@ -1,7 +1,7 @@
 import { BLANK_BOOK } from '@bookcubby/records';
 import { counted, formatIsbn } from '@bookcubby/rules';
-import type { ReactNode } from 'react';
-import { Badge, Button, TaskPane } from '@/components';
+import { useState, type ReactNode } from 'react';
+import { Badge, Button, Notice, TaskPane } from '@/components';
 import { useWindowShape } from '@/responsive';
 import type { Addition, CarriedOver } from '@/widgets/books/additions';
 import { FormFailure } from '@/widgets/forms/FormFailure';
@@ -29,8 +29,11 @@ interface Props {
 export function NewBookPane(props: Props): ReactNode {
   const { bookId, isbn13, carriedOver, waitingCount, scanning, onAdded, onCancel } = props;
   const go = useGo();
-  const { isPhone, isWide } = useWindowShape();
+  const { isPhone, isSplit } = useWindowShape();
   const form = useBookForm(bookId, { ...BLANK_BOOK, ...carriedOver, isbn13 });
+  const [openingVerdict] = useState(scanning?.verdict);
+  // With no scanner in view, later scans are answered here.
+  const verdict = !isSplit && scanning?.verdict !== openingVerdict && scanning?.verdict;
   const cancelling = useDiscardQuestion(form.isDirty);
   const guard = useLeaveGuard(
     form.isDirty || waitingCount > 0,
@@ -55,12 +58,13 @@ export function NewBookPane(props: Props): ReactNode {
       title="Add Book"
       actions={
         <>
-          {!isWide && waitingCount > 0 && (
+          {!isSplit && waitingCount > 0 && (
             <Badge label={`${waitingCount} waiting`} tone="accent" mono />
           )}
           {!isPhone && isbn13 && <Badge label={`ISBN ${formatIsbn(isbn13)}`} tone="good" mono />}
           <Button
             label={scanning ? 'Skip' : 'Cancel'}
+            leaves={Boolean(scanning) && !form.isDirty}
             onPress={() => cancelling.askThen(() => guard.leave(onCancel))}
           />
         </>
@@ -94,6 +98,9 @@ export function NewBookPane(props: Props): ReactNode {
             .flat()
             .some(Boolean)}
         >
+          {verdict && (
+            <Notice tone={verdict.tone} icon="scan" title={verdict.message} detail={verdict.hint} />
+          )}
           <SimilarBooks fields={form.fields} onUsed={scanning ? onAdded : finish} />
         </BookFields>
       </HandScannerZone>

@@ -1,65 +1,55 @@
 import type { Book } from '@bookcubby/records';
-import { parseIsbn, similarTitles } from '@bookcubby/rules';
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { parseIsbn } from '@bookcubby/rules';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Button, Card, Section } from '@/components';
-import { useLibrary, useStore } from '@/data';
+import { Button } from '@/components';
+import { useStore } from '@/data';
 import { showFailure } from '@/state/toast';
-import { BookLine } from '@/widgets/books/BookLine';
 import { addCopyOf, type Addition } from '@/widgets/books/additions';
+import { SimilarTitles } from '@/widgets/books/SimilarTitles';
 import type { BookForm } from './useBookForm';
-
-const MOST_SHOWN = 3;
 
 interface Props extends Pick<BookForm, 'fields'> {
   onUsed: (addition: Addition) => void;
 }
 
-/** Books already in the catalog that the one being typed may be. */
 export function SimilarBooks({ fields: { control }, onUsed }: Props): ReactNode {
   const store = useStore();
-  const entries = useLibrary((library) => library.catalog());
-  const title = useDeferredValue(useWatch({ control, name: 'title' }));
-  const isbn13 = parseIsbn(useWatch({ control, name: 'isbn13' }));
-  const similar = useMemo(
-    () => similarTitles(entries, title).slice(0, MOST_SHOWN),
-    [entries, title],
-  );
-  if (!similar.length) return null;
+  const [title, typedIsbn] = useWatch({ control, name: ['title', 'isbn13'] });
+  const isbnFor = (book: Book): string | null => (book.isbn13 ? null : parseIsbn(typedIsbn));
 
-  async function attach({ id }: Book, isbn: string): Promise<Addition> {
-    const { undo } = await store.attachIsbn(id, isbn);
-    return { bookId: id, note: 'ISBN attached', undo };
+  async function attach(book: Book): Promise<Addition> {
+    const { undo } = await store.attachIsbn(book.id, isbnFor(book)!);
+    return { bookId: book.id, note: 'ISBN attached', undo };
+  }
+
+  /** The copy in hand should scan next time, so its ISBN goes with it where it can. */
+  async function addCopy(book: Book): Promise<Addition> {
+    const attached = isbnFor(book) ? await attach(book) : undefined;
+    const added = await addCopyOf(store, book.id);
+    return { ...added, undo: () => added.undo().then(attached?.undo) };
   }
 
   return (
-    <Section title="Already in the catalog">
-      <Card>
-        {similar.map(({ book }) => (
-          <BookLine
-            key={book.id}
-            book={book}
-            actionsWrap
-            actions={
-              <>
-                <Button
-                  label="Add a copy"
-                  spokenLabel={`Add a copy of ${book.title}`}
-                  variant="link"
-                  onPress={() => addCopyOf(store, book.id).then(onUsed, showFailure)}
-                />
-                {isbn13 && !book.isbn13 && (
-                  <Button
-                    label="Attach ISBN"
-                    spokenLabel={`Attach ISBN to ${book.title}`}
-                    onPress={() => attach(book, isbn13).then(onUsed, showFailure)}
-                  />
-                )}
-              </>
-            }
+    <SimilarTitles
+      title={title}
+      actionsFor={(book) => (
+        <>
+          <Button
+            label="Add a copy"
+            spokenLabel={`Add a copy of ${book.title}`}
+            variant="link"
+            onPress={() => addCopy(book).then(onUsed, showFailure)}
           />
-        ))}
-      </Card>
-    </Section>
+          {isbnFor(book) && (
+            <Button
+              label="Attach ISBN"
+              spokenLabel={`Attach ISBN to ${book.title}`}
+              onPress={() => attach(book).then(onUsed, showFailure)}
+            />
+          )}
+        </>
+      )}
+    />
   );
 }

@@ -1,7 +1,6 @@
 import { letterStops, type CatalogEntry } from '@bookcubby/rules';
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useDeferredValue, useEffect, useRef, type ReactNode, type RefObject } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Button, CardList, EmptyState, Grid, Inline, Stack } from '@/components';
 import { useDeviceChoice } from '@/data';
 import { useWindowShape } from '@/responsive';
@@ -14,12 +13,10 @@ import { BookTile } from './BookTile';
 import { LetterIndex } from './LetterIndex';
 
 const FEWEST_FOR_INDEX = 30;
-const SHORTEST_WINDOW_FOR_INDEX = 640;
 
 export function CatalogResults({ results }: { results: readonly CatalogEntry[] }): ReactNode {
   const go = useGo();
   const { isWide } = useWindowShape();
-  const { height } = useWindowDimensions();
   const [view] = useDeviceChoice('catalogView');
   const [order] = useDeviceChoice('catalogOrder');
   const query = useCatalogQuery();
@@ -48,8 +45,7 @@ export function CatalogResults({ results }: { results: readonly CatalogEntry[] }
     selected
       ? { entry, onPress: toggleBookSelected, checked: selected.has(entry.book.id) }
       : { entry, onPress: go.toBook, current: isWide && entry.book.id === openBookId };
-  const hasIndex =
-    order !== 'added' && results.length >= FEWEST_FOR_INDEX && height >= SHORTEST_WINDOW_FOR_INDEX;
+  const hasIndex = order !== 'added' && results.length >= FEWEST_FOR_INDEX;
 
   return (
     <Inline gap="none" align="stretch" grow>
@@ -59,6 +55,7 @@ export function CatalogResults({ results }: { results: readonly CatalogEntry[] }
             ref={list}
             items={results}
             tileWidth={140}
+            isAnchor={({ book }) => book.id === openBookId}
             render={(entry, width) => <BookTile width={width} {...propsFor(entry)} />}
           />
         ) : (

@@ -1,6 +1,6 @@
-import { SPACE } from '@bookcubby/design';
+import { SPACE, TYPE } from '@bookcubby/design';
 import type { LetterStop } from '@bookcubby/rules';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Tappable, Text } from '@/components';
 
@@ -12,6 +12,9 @@ interface Props {
 /** A column of letters to tap, or to run a finger along. */
 export function LetterIndex({ stops, onJump }: Props): ReactNode {
   const column = useRef<View>(null);
+  const [room, setRoom] = useState(Infinity);
+  // A short column prints every second or third letter. A finger still passes them all.
+  const step = Math.max(1, Math.ceil((stops.length * TYPE.caption.lineHeight) / room));
 
   function follow({ nativeEvent: { pageY } }: GestureResponderEvent): void {
     column.current?.measureInWindow((_left, top, _width, height) => {
@@ -23,23 +26,26 @@ export function LetterIndex({ stops, onJump }: Props): ReactNode {
   return (
     <View
       ref={column}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       onMoveShouldSetResponderCapture={() => true}
       onResponderGrant={follow}
       onResponderMove={follow}
       style={[styles.column, { maxHeight: stops.length * SPACE.xxl }]}
     >
-      {stops.map(({ letter, index }) => (
-        <Tappable
-          key={letter}
-          aria-label={`Jump to ${letter}`}
-          onPress={() => onJump(index)}
-          style={styles.letter}
-        >
-          <Text type="caption" color="accent" allowFontScaling={false}>
-            {letter}
-          </Text>
-        </Tappable>
-      ))}
+      {stops
+        .filter((_, i) => i % step === 0)
+        .map(({ letter, index }) => (
+          <Tappable
+            key={letter}
+            aria-label={`Jump to ${letter}`}
+            onPress={() => onJump(index)}
+            style={styles.letter}
+          >
+            <Text type="caption" color="accent" allowFontScaling={false}>
+              {letter}
+            </Text>
+          </Tappable>
+        ))}
     </View>
   );
 }

@@ -1,15 +1,16 @@
 import { formatCount, searchCatalog } from '@bookcubby/rules';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Card, Line, SearchField, Stack, Text } from '@/components';
 import { useLibrary } from '@/data';
-import { addToPile } from '@/state/checkoutDraft';
+import { addToPile, changeCheckout, useCheckoutDraft } from '@/state/checkoutDraft';
 import { BookRow } from '@/widgets/books/BookRow';
 
 const MOST_SHOWN = 8;
 
 export function BookSearch(): ReactNode {
-  const [query, setQuery] = useState('');
+  const query = useCheckoutDraft((draft) => draft.search);
+  const setQuery = (search: string): void => changeCheckout({ search });
 
   function choose(bookId: string): void {
     Keyboard.dismiss();

@@ -4,9 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button, Card, Notice, Section } from '@/components';
 import { useIsHandedOver, useLibrary } from '@/data';
-import { setBorrower } from '@/state/checkoutDraft';
+import { callNextChild, changeCheckout, useCheckoutDraft } from '@/state/checkoutDraft';
 import { StudentLine } from '@/widgets/students/StudentLine';
-import { useClassFilter } from '@/widgets/students/useClassFilter';
+import { classFilter } from '@/widgets/students/classFilter';
 import { NameGrid } from './NameGrid';
 import type { Checkout } from './useCheckout';
 
@@ -15,8 +15,11 @@ export function Borrower({ checkout }: { checkout: Checkout }): ReactNode {
   const navigation = useNavigation();
   const isHandedOver = useIsHandedOver();
   const everyone = useLibrary((library) => library.students());
-  // Kept here, above the grid, so that the chosen class lasts from one child to the next.
-  const active = useClassFilter(everyone.filter((candidate) => candidate.active));
+  const active = classFilter(
+    everyone.filter((candidate) => candidate.active),
+    useCheckoutDraft((draft) => draft.classKey),
+    (classKey) => changeCheckout({ classKey }),
+  );
 
   if (!active.students.length) {
     return (
@@ -47,11 +50,14 @@ export function Borrower({ checkout }: { checkout: Checkout }): ReactNode {
             <Button
               label={isHandedOver ? 'Not me' : 'Change'}
               variant="link"
-              onPress={() => setBorrower(null)}
+              onPress={isHandedOver ? callNextChild : () => changeCheckout({ studentId: null })}
             />
           }
         />
       </Card>
+      {!student.active && (
+        <Notice tone="danger" title="An inactive student can’t check out books." />
+      )}
       {isOverLimit && (
         <Notice
           tone="warning"

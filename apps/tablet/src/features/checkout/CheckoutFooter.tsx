@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Button, Stack, Text } from '@/components';
 import { useIsHandedOver, useToday } from '@/data';
 import { usePorts } from '@/ports';
-import { setDueDate } from '@/state/checkoutDraft';
+import { changeCheckout } from '@/state/checkoutDraft';
 import type { Checkout } from './useCheckout';
 
 export function CheckoutFooter({ checkout }: { checkout: Checkout }): ReactNode {
@@ -17,7 +17,7 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }): ReactNode 
 
   function pick(day: string): void {
     setPicking(false);
-    setDueDate(day);
+    changeCheckout({ dueDate: day });
   }
 
   return (
@@ -31,7 +31,7 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }): ReactNode 
       <Button
         label={isOverLimit && !isHandedOver ? 'Check out anyway' : `Check out ${books}`}
         variant="primary"
-        disabled={!student || !readyCount || (isOverLimit && isHandedOver)}
+        disabled={!student?.active || !readyCount || (isOverLimit && isHandedOver)}
         onPress={confirm}
       />
       {isPicking && (

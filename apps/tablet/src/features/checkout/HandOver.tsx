@@ -1,11 +1,10 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
 import { Button, Dialog, TextField } from '@/components';
 import { useStore, useToday } from '@/data';
 import { useWindowShape } from '@/responsive';
-import { clearForStudent } from '@/state/checkoutDraft';
-import { dismissToast, messageOf, showFailure } from '@/state/toast';
+import { messageOf, showFailure } from '@/state/toast';
 import { ChoosePinDialog, PIN_INPUT } from '@/widgets/ChoosePinDialog';
+import { useAndroidBack } from '@/widgets/useAndroidBack';
 
 export function HandOverButton(): ReactNode {
   const store = useStore();
@@ -14,8 +13,6 @@ export function HandOverButton(): ReactNode {
   const [isChoosingPin, setChoosingPin] = useState(false);
 
   function lock(): Promise<void> {
-    dismissToast();
-    clearForStudent();
     return store.setDevice({ handedOverOn: today }).catch(showFailure);
   }
 
@@ -32,42 +29,51 @@ export function HandOverButton(): ReactNode {
   );
 }
 
+const MISSES_A_MINUTE = 5;
+const stay = (): void => {};
+
 /** The only way out of Checkout while it is handed over. Back does nothing meanwhile. */
 export function TakeBackButton(): ReactNode {
-  const [isAsking, setAsking] = useState(false);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => back.remove();
-  }, []);
-  return (
-    <>
-      <Button label="Teacher" icon="lock" onPress={() => setAsking(true)} />
-      {isAsking && <EnterPinDialog onClose={() => setAsking(false)} />}
-    </>
-  );
-}
-
-function EnterPinDialog({ onClose }: { onClose: () => void }): ReactNode {
   const store = useStore();
-  const [typed, setTyped] = useState('');
-  const [error, setError] = useState<string>();
+  const [asking, setAsking] = useState<{ typed: string; error?: string }>();
+  const missTimes = useRef<number[]>([]);
+  const close = (): void => setAsking(undefined);
+  const refuse = (error: string): void => setAsking({ typed: '', error });
+  useAndroidBack(stay);
 
-  function type(digits: string): void {
-    if (digits.length < PIN_INPUT.maxLength) return setTyped(digits);
-    setTyped('');
-    if (digits !== store.library.device.pin) return setError('That’s not the PIN');
-    store.setDevice({ handedOverOn: null }).catch((failure) => setError(messageOf(failure)));
+  function type(typed: string): void {
+    if (typed.length < PIN_INPUT.maxLength) return setAsking({ typed });
+    const now = Date.now();
+    if (now - (missTimes.current.at(-MISSES_A_MINUTE) ?? 0) < 60_000) {
+      return refuse('Too many tries. Wait a minute.');
+    }
+    if (typed !== store.library.device.pin) {
+      missTimes.current.push(now);
+      return refuse('That’s not the PIN');
+    }
+    store.setDevice({ handedOverOn: null }).catch((failure) => refuse(messageOf(failure)));
   }
 
   return (
-    <Dialog
-      title="Enter your PIN"
-      message="Forgot it? The lock lifts by itself at midnight."
-      onClose={onClose}
-      actions={<Button label="Cancel" onPress={onClose} />}
-    >
-      <TextField label="PIN" autoFocus value={typed} onChange={type} error={error} {...PIN_INPUT} />
-    </Dialog>
+    <>
+      <Button label="Teacher" icon="lock" onPress={() => setAsking({ typed: '' })} />
+      {asking && (
+        <Dialog
+          title="Enter your PIN"
+          message="Forgot it? The lock lifts by itself at midnight."
+          onClose={close}
+          actions={<Button label="Cancel" onPress={close} />}
+        >
+          <TextField
+            label="PIN"
+            autoFocus
+            value={asking.typed}
+            onChange={type}
+            error={asking.error}
+            {...PIN_INPUT}
+          />
+        </Dialog>
+      )}
+    </>
   );
 }

@@ -3,9 +3,9 @@ import { searchList } from '@bookcubby/rules';
 import { useState, type ReactNode } from 'react';
 import { Avatar, ChipCloud, Inline, SearchField, Stack, Tappable, Text } from '@/components';
 import { useMeasuredWidth } from '@/responsive';
-import { setBorrower } from '@/state/checkoutDraft';
+import { changeCheckout } from '@/state/checkoutDraft';
 import { themedStyles } from '@/theme';
-import type { ClassFilter } from '@/widgets/students/useClassFilter';
+import type { ClassFilter } from '@/widgets/students/classFilter';
 
 const TILE_WIDTH = 152;
 /** More than a class is quicker to search than to scroll. */
@@ -29,7 +29,7 @@ export function NameGrid({ students, chips }: ClassFilter): ReactNode {
           <Tappable
             key={id}
             aria-label={[displayName, classGroup].filter(Boolean).join(', ')}
-            onPress={() => setBorrower(id)}
+            onPress={() => changeCheckout({ studentId: id })}
             style={[styles.tile, { width: tileWidth }]}
           >
             <Avatar name={displayName} />

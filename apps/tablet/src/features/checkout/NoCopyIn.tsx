@@ -2,14 +2,17 @@ import { SPACE } from '@bookcubby/design';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Notice, Stack } from '@/components';
-import { useIsHandedOver, useLoansOfBook, useStore } from '@/data';
-import { announce } from '@/state/toast';
+import { useIsHandedOver, useLoansOfBook } from '@/data';
 import { HolderLine } from '@/widgets/loans/HolderLine';
-import { takeCopyBack } from '@/widgets/loans/returnLoan';
+import type { Checkout } from './useCheckout';
+
+const ACTIONS = {
+  out: { alone: 'Return', andLend: 'Return and lend' },
+  lost: { alone: 'Found', andLend: 'Found, lend it' },
+};
 
 /** The book is in a child's hand, so some record is behind. One tap puts it right. */
-export function NoCopyIn({ bookId }: { bookId: string }): ReactNode {
-  const store = useStore();
+export function NoCopyIn({ bookId, checkout }: { bookId: string; checkout: Checkout }): ReactNode {
   const isHandedOver = useIsHandedOver();
   const out = useLoansOfBook(bookId, 'Open');
   const lost = useLoansOfBook(bookId, 'Lost');
@@ -31,13 +34,12 @@ export function NoCopyIn({ bookId }: { bookId: string }): ReactNode {
         <HolderLine
           key={details.loan.id}
           details={details}
-          action={details.loan.status === 'Lost' ? 'Found, lend it' : 'Return and lend'}
-          onAction={() =>
-            announce(
-              takeCopyBack(store, details.loan),
-              `Returned from ${details.student.displayName} and ready to lend`,
-            )
+          action={
+            ACTIONS[details.loan.status === 'Lost' ? 'lost' : 'out'][
+              checkout.canLendOneMore ? 'andLend' : 'alone'
+            ]
           }
+          onAction={() => checkout.passOn(details)}
         />
       ))}
     </Stack>

@@ -1,25 +1,19 @@
-import { formatIsbn } from '@bookcubby/rules';
 import type { ReactNode } from 'react';
-import { Button, Card, CardBody, Inline, Line, Section, Stack, TextField } from '@/components';
+import { Button, Card, Line, Section } from '@/components';
 import { useEntry, useIsHandedOver, useLoansOfBook } from '@/data';
-import {
-  removeFromPile,
-  removeUnknown,
-  titleUnknown,
-  useCheckoutDraft,
-  type UnknownBook,
-} from '@/state/checkoutDraft';
+import { hasPile, removeFromPile, useCheckoutDraft } from '@/state/checkoutDraft';
 import { AvailabilityBadge } from '@/widgets/books/AvailabilityBadge';
 import { BookLine } from '@/widgets/books/BookLine';
 import { byline } from '@/widgets/books/wording';
 import { NoCopyIn } from './NoCopyIn';
+import { UnknownLine } from './UnknownLine';
 import type { Checkout } from './useCheckout';
 
 /** The books about to be lent. One that can't be says why in its own row, and holds up no other. */
 export function Pile({ checkout }: { checkout: Checkout }): ReactNode {
-  const { bookIds, unknown, studentId } = useCheckoutDraft();
-  const isEmpty = !bookIds.length && !unknown.length;
-  if (isEmpty && !studentId) return null;
+  const { bookIds, unknown } = useCheckoutDraft();
+  const isEmpty = !useCheckoutDraft(hasPile);
+  if (isEmpty && !checkout.student) return null;
   return (
     <Section title="Books to check out">
       <Card>
@@ -27,20 +21,22 @@ export function Pile({ checkout }: { checkout: Checkout }): ReactNode {
           <Line icon="scan" label="Scan a book" detail="Or find it by title or author." />
         )}
         {unknown.map((book) => (
-          <UnknownLine key={book.isbn13} book={book} onAdd={() => checkout.catalogUnknown(book)} />
+          <UnknownLine key={book.isbn13} unknown={book} />
         ))}
         {bookIds.map((bookId) => (
-          <PileLine key={bookId} bookId={bookId} studentId={studentId} />
+          <PileLine key={bookId} bookId={bookId} checkout={checkout} />
         ))}
       </Card>
     </Section>
   );
 }
 
-function PileLine({ bookId, studentId }: { bookId: string; studentId: string | null }): ReactNode {
+function PileLine({ bookId, checkout }: { bookId: string; checkout: Checkout }): ReactNode {
   const entry = useEntry(bookId);
   const isHandedOver = useIsHandedOver();
-  const held = useLoansOfBook(bookId, 'Open').find(({ student }) => student.id === studentId);
+  const held = useLoansOfBook(bookId, 'Open').find(
+    ({ student }) => student.id === checkout.student?.id,
+  );
   if (!entry) return null;
   const { book, available } = entry;
   return (
@@ -56,46 +52,14 @@ function PileLine({ bookId, studentId }: { bookId: string; studentId: string | n
             icon="close"
             iconOnly
             variant="plain"
+            leaves
             onPress={() => removeFromPile(bookId)}
           />
         }
       >
         <AvailabilityBadge entry={entry} />
       </BookLine>
-      {!available && <NoCopyIn bookId={bookId} />}
+      {!available && <NoCopyIn bookId={bookId} checkout={checkout} />}
     </>
-  );
-}
-
-function UnknownLine({
-  book: { isbn13, title },
-  onAdd,
-}: {
-  book: UnknownBook;
-  onAdd: () => unknown;
-}): ReactNode {
-  return (
-    <CardBody>
-      <Inline>
-        <Stack grow>
-          <TextField
-            label="Title of the new book"
-            hint={`ISBN ${formatIsbn(isbn13)}. With a title, it joins the catalog and is lent with the rest.`}
-            autoFocus
-            autoCapitalize="words"
-            value={title}
-            onChange={(typed) => titleUnknown(isbn13, typed)}
-            onSubmit={onAdd}
-          />
-        </Stack>
-        <Button
-          label="Remove the new book"
-          icon="close"
-          iconOnly
-          variant="plain"
-          onPress={() => removeUnknown(isbn13)}
-        />
-      </Inline>
-    </CardBody>
   );
 }

@@ -1,5 +1,6 @@
-import { BLANK_BOOK, type Student } from '@bookcubby/records';
+import type { Student } from '@bookcubby/records';
 import { daysAfter, formatDay, passesLoanLimit, quoted } from '@bookcubby/rules';
+import type { LoanDetails } from '@bookcubby/store';
 import {
   useIsHandedOver,
   useLibrary,
@@ -11,14 +12,17 @@ import {
 import {
   addToPile,
   addUnknown,
-  removeUnknown,
-  startCheckout,
+  callNextChild,
+  changeCheckout,
+  hasPile,
+  removeFromPile,
   useCheckoutDraft,
-  type UnknownBook,
 } from '@/state/checkoutDraft';
 import { showFailure, showToast } from '@/state/toast';
 import { theseBooks } from '@/widgets/books/wording';
+import { takeCopyBack } from '@/widgets/loans/returnLoan';
 import type { Verdict } from '@/widgets/scanner/useScanning';
+import { identifyByTitle } from './identify';
 
 export interface Checkout {
   student?: Student;
@@ -27,8 +31,10 @@ export interface Checkout {
   readyCount: number;
   heldCount: number;
   isOverLimit: boolean;
+  /** Whether `passOn` would lend the book too, and not only take it back. */
+  canLendOneMore: boolean;
   receive: (isbn13: string) => Verdict;
-  catalogUnknown: (book: UnknownBook) => Promise<void>;
+  passOn: (from: LoanDetails) => Promise<void>;
   confirm: () => Promise<void>;
 }
 
@@ -45,46 +51,57 @@ export function useCheckout(): Checkout {
   const titled = draft.unknown.filter(({ title }) => title.trim());
   const readyCount = useLibrary(() => draft.bookIds.filter(isIn).length) + titled.length;
   const isOverLimit = Boolean(student) && passesLoanLimit(heldCount, readyCount);
+  const canLendOneMore = Boolean(student?.active) && !passesLoanLimit(heldCount, 1);
   const dueDate = draft.dueDate ?? daysAfter(today, loanDays);
 
   function receive(isbn13: string): Verdict {
     const book = store.library.entryWithIsbn(isbn13)?.book;
     if (!book) {
-      if (!isHandedOver) addUnknown(isbn13);
-      const hint = isHandedOver ? 'Please ask your teacher.' : 'Give it a title to lend it.';
-      return { tone: 'warning', message: 'This book isn’t in the catalog yet.', hint };
+      addUnknown(isbn13);
+      return { tone: 'warning', message: 'This barcode isn’t in the catalog yet.' };
     }
     if (draft.bookIds.includes(book.id)) {
       return { tone: 'warning', message: `${quoted(book.title)} is already on the list.` };
     }
     addToPile(book.id);
     return isIn(book.id)
-      ? { tone: 'good', message: `Got ${quoted(book.title)}.` }
+      ? { tone: 'good', message: isHandedOver ? 'Got it.' : `Got ${quoted(book.title)}.` }
       : { tone: 'warning', message: `No copy of ${quoted(book.title)} is in.` };
   }
 
-  async function catalog(book: UnknownBook): Promise<void> {
-    const { result } = await store.saveBook({ ...BLANK_BOOK, ...book });
-    removeUnknown(book.isbn13);
-    addToPile(result.id);
+  async function lend(bookIds: string[], alsoUndo?: () => Promise<void>): Promise<void> {
+    if (!student) return;
+    const studentId = student.id;
+    const overrideLimit = isOverLimit && !isHandedOver;
+    const lent = await store.checkOut({ studentId, bookIds, dueDate, overrideLimit });
+    const books = theseBooks(lent.result.map((loan) => store.library.detailsOf(loan).book));
+    const due = formatDay(dueDate, today);
+
+    // A book that could not be lent keeps its child on screen, or it would leave unrecorded.
+    removeFromPile(...bookIds);
+    const isFinished = !hasPile();
+    if (isFinished) callNextChild();
+    // The next child in line sees the message too, so it names no one and can undo nothing.
+    if (isHandedOver)
+      return showToast(`${isFinished ? 'All set!' : 'The rest are yours.'} Due back ${due}.`);
+
+    if (isFinished) changeCheckout({ dueDate: null });
+    showToast(`${books} checked out to ${student.displayName}, due ${due}`, async () => {
+      await lent.undo().then(alsoUndo);
+      if (!hasPile()) changeCheckout({ studentId, bookIds });
+    });
   }
 
-  async function lend({ id: studentId, displayName }: Student): Promise<void> {
-    for (const book of titled) await catalog(book);
+  async function confirm(): Promise<void> {
+    for (const book of titled) await identifyByTitle(store, book);
     const bookIds = useCheckoutDraft.getState().bookIds.filter(isIn);
-    const overrideLimit = isOverLimit && !isHandedOver;
-    const { result: loans, undo } = await store.checkOut({
-      studentId,
-      bookIds,
-      dueDate,
-      overrideLimit,
-    });
-    const books = theseBooks(loans.map((loan) => store.library.detailsOf(loan).book));
-    const due = formatDay(dueDate, today);
-    // The next child in line sees the message too, so then it names no one and can undo nothing.
-    if (isHandedOver) showToast(`All set! Due back ${due}.`);
-    else showToast(`${books} checked out to ${displayName}, due ${due}`, undo);
-    startCheckout();
+    if (bookIds.length) await lend(bookIds);
+  }
+
+  async function passOn(from: LoanDetails): Promise<void> {
+    const { undo } = await takeCopyBack(store, from.loan);
+    if (canLendOneMore) await lend([from.book.id], undo);
+    else showToast(`Returned from ${from.student.displayName}`, undo);
   }
 
   return {
@@ -93,8 +110,9 @@ export function useCheckout(): Checkout {
     readyCount,
     heldCount,
     isOverLimit,
+    canLendOneMore,
     receive,
-    catalogUnknown: (book) => catalog(book).catch(showFailure),
-    confirm: async () => student && lend(student).catch(showFailure),
+    passOn: (from) => passOn(from).catch(showFailure),
+    confirm: () => confirm().catch(showFailure),
   };
 }

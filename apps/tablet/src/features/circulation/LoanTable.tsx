@@ -72,6 +72,7 @@ function LoanRow({
     <>
       <Button
         label="Return"
+        leaves
         spokenLabel={`Return ${which}`}
         icon={isPhone ? 'return' : undefined}
         iconOnly={isPhone}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Chip, Inline, PickOneSheet, useOverlay } from '@/components';
 import { useStore } from '@/data';
 import { stopSelecting } from '@/state/bookSelection';
-import { announce } from '@/state/toast';
+import { showFailure, showToast } from '@/state/toast';
 import { LEVEL_OPTIONS } from '@/widgets/books/options';
 import { theseBooks } from '@/widgets/books/wording';
 import { PickOrCreateSheet } from '@/widgets/forms/PickOrCreateSheet';
@@ -14,15 +14,22 @@ import { BulkTagsDialog } from './BulkTagsDialog';
 
 const ACTIONS = ['Shelf', 'Genre', 'Level', 'Tags', 'Delete'] as const;
 
-export function BulkActions({ books }: { books: readonly Book[] }): ReactNode {
+interface Props {
+  books: readonly Book[];
+  /** How many of them the search or the filters leave out of view. */
+  hiddenCount: number;
+}
+
+export function BulkActions({ books, hiddenCount }: Props): ReactNode {
   const store = useStore();
   const { shown, show, close } = useOverlay<(typeof ACTIONS)[number]>();
   const these = theseBooks(books);
 
   async function edit(what: string, change: BulkEdit): Promise<void> {
     const bookIds = books.map((book) => book.id);
-    if (await announce(store.editBooks(bookIds, change), `${what} changed on ${these}`))
-      stopSelecting();
+    const { undo } = await store.editBooks(bookIds, change);
+    showToast(`${what} changed on ${these}`, undo);
+    stopSelecting();
   }
 
   return (
@@ -43,7 +50,7 @@ export function BulkActions({ books }: { books: readonly Book[] }): ReactNode {
         <PickOrCreateSheet
           kind="genre"
           title={`Genre for ${these}`}
-          onPick={(genreId) => edit('Genre', { genreId })}
+          onPick={(genreId) => edit('Genre', { genreId }).catch(showFailure)}
           onClose={close}
         />
       )}
@@ -51,14 +58,16 @@ export function BulkActions({ books }: { books: readonly Book[] }): ReactNode {
         <PickOneSheet
           title={`Reading level for ${these}`}
           choices={LEVEL_OPTIONS}
-          onPick={(readingLevel) => edit('Level', { readingLevel })}
+          onPick={(readingLevel) => edit('Level', { readingLevel }).catch(showFailure)}
           onClose={close}
         />
       )}
       {shown === 'Tags' && (
         <BulkTagsDialog books={books} onApply={(change) => edit('Tags', change)} onClose={close} />
       )}
-      {shown === 'Delete' && <BulkDeleteDialog books={books} onClose={close} />}
+      {shown === 'Delete' && (
+        <BulkDeleteDialog books={books} hiddenCount={hiddenCount} onClose={close} />
+      )}
     </Inline>
   );
 }

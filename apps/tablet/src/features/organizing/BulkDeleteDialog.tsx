@@ -1,5 +1,5 @@
 import type { Book } from '@bookcubby/records';
-import { listed, quoted } from '@bookcubby/rules';
+import { counted, listed, quoted } from '@bookcubby/rules';
 import { whyBookStays } from '@bookcubby/store';
 import type { ReactNode } from 'react';
 import { ConfirmDialog, MessageDialog } from '@/components';
@@ -16,15 +16,20 @@ function whyKept(kept: readonly Book[]): string {
   return `Kept because a copy is checked out: ${listed(titles, MOST_NAMED)}.`;
 }
 
-export function BulkDeleteDialog(props: {
+interface Props {
   books: readonly Book[];
+  hiddenCount: number;
   onClose: () => void;
-}): ReactNode {
-  const { books, onClose } = props;
+}
+
+export function BulkDeleteDialog({ books, hiddenCount, onClose }: Props): ReactNode {
   const store = useStore();
   const isKept = (book: Book): boolean => whyBookStays(store.library, book.id) !== null;
   const going = books.filter((book) => !isKept(book));
   const keptNote = whyKept(books.filter(isKept));
+  const hiddenNote = hiddenCount
+    ? `Your search or filters hide ${counted(hiddenCount, 'selected book')}. `
+    : '';
 
   async function deleteBooks(): Promise<void> {
     await store.deleteBooks(going.map((book) => book.id));
@@ -44,7 +49,7 @@ export function BulkDeleteDialog(props: {
   return (
     <ConfirmDialog
       title={`Delete ${theseBooks(going)}?`}
-      message={`Copies and covers go too, and this can’t be undone. Students’ past loans keep their titles. ${keptNote}`}
+      message={`${hiddenNote}Copies and covers go too, and this can’t be undone. Students’ past loans keep their titles. ${keptNote}`}
       confirmLabel="Delete"
       onConfirm={() => deleteBooks().catch(showFailure)}
       onClose={onClose}

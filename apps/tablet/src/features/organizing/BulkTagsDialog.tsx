@@ -2,19 +2,22 @@ import type { Book } from '@bookcubby/records';
 import { tallyNames } from '@bookcubby/rules';
 import type { BulkEdit } from '@bookcubby/store';
 import { useState, type ReactNode } from 'react';
-import { Button, ClosingButton, Dialog, Field, ToggleCloud, toTokens } from '@/components';
+import { Button, Dialog, Field, ToggleCloud, toTokens } from '@/components';
+import { messageOf } from '@/state/toast';
 import { theseBooks } from '@/widgets/books/wording';
+import { FormFailure } from '@/widgets/forms/FormFailure';
 import { TermsField } from '@/widgets/forms/TermsField';
 
 interface Props {
   books: readonly Book[];
-  onApply: (change: BulkEdit) => unknown;
+  onApply: (change: BulkEdit) => Promise<void>;
   onClose: () => void;
 }
 
 export function BulkTagsDialog({ books, onApply, onClose }: Props): ReactNode {
   const [addTags, setAddTags] = useState(toTokens([]));
   const [removeTags, setRemoveTags] = useState<string[]>([]);
+  const [failure, setFailure] = useState<string>();
   const [inUse] = useState(() =>
     tallyNames(books.flatMap((book) => book.tags)).map(({ name, count }) => ({
       value: name,
@@ -28,12 +31,15 @@ export function BulkTagsDialog({ books, onApply, onClose }: Props): ReactNode {
       onClose={onClose}
       actions={
         <>
+          <FormFailure message={failure} />
           <Button label="Cancel" onPress={onClose} />
-          <ClosingButton
+          <Button
             label="Change tags"
             variant="primary"
             disabled={![...addTags, ...removeTags].some(Boolean)}
-            onPress={() => onApply({ addTags, removeTags })}
+            onPress={() =>
+              onApply({ addTags, removeTags }).catch((error) => setFailure(messageOf(error)))
+            }
           />
         </>
       }

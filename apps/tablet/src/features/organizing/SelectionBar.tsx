@@ -5,16 +5,18 @@ import { Button, Inline, Text } from '@/components';
 import { useStore } from '@/data';
 import { selectBooks, stopSelecting, useBookSelection } from '@/state/bookSelection';
 import { themedStyles } from '@/theme';
+import { useAndroidBack } from '@/widgets/useAndroidBack';
 import { BulkActions } from './BulkActions';
 
 export function SelectionBar({ results }: { results: readonly CatalogEntry[] }): ReactNode {
   const styles = useStyles();
   const { library } = useStore();
   const ids = useBookSelection((selection) => selection.ids);
+  useAndroidBack(ids && stopSelecting);
   if (!ids) return null;
 
   const books = [...ids].flatMap((id) => library.entry(id)?.book ?? []);
-  const hasAllResults = results.every(({ book }) => ids.has(book.id));
+  const shownCount = results.filter(({ book }) => ids.has(book.id)).length;
   return (
     <Inline wrap role="toolbar" aria-label="Selected books" style={styles.bar}>
       <Inline gap="none" style={styles.summary}>
@@ -26,7 +28,7 @@ export function SelectionBar({ results }: { results: readonly CatalogEntry[] }):
           onPress={stopSelecting}
         />
         <Text type="strong">{formatCount(books.length)} selected</Text>
-        {hasAllResults ? (
+        {shownCount === results.length ? (
           <Button label="Select none" variant="link" onPress={() => selectBooks([])} />
         ) : (
           <Button
@@ -36,7 +38,7 @@ export function SelectionBar({ results }: { results: readonly CatalogEntry[] }):
           />
         )}
       </Inline>
-      <BulkActions books={books} />
+      <BulkActions books={books} hiddenCount={books.length - shownCount} />
     </Inline>
   );
 }

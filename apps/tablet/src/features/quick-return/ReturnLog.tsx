@@ -1,22 +1,42 @@
 import { RADIUS, SPACE } from '@bookcubby/design';
 import { counted, daysOverdue } from '@bookcubby/rules';
 import type { ReactNode } from 'react';
-import { Badge, Button, Inline, Section, Stack, Text, UnfoldingCard } from '@/components';
+import {
+  Badge,
+  Button,
+  EmptyState,
+  Inline,
+  Section,
+  Stack,
+  Text,
+  UnfoldingCard,
+} from '@/components';
 import { useShelf, useToday } from '@/data';
 import { showFailure } from '@/state/toast';
 import { themedStyles } from '@/theme';
 import { BookLine } from '@/widgets/books/BookLine';
 import { Cover } from '@/widgets/books/Cover';
 import type { Returned, Returns } from './useReturns';
+import { WhichBook } from './WhichBook';
 import { WhoseCopy } from './WhoseCopy';
 
 export function ReturnLog({ returns }: { returns: Returns }): ReactNode {
-  const { undecided, returned } = returns;
+  const { undecided, unknownIsbn, returned } = returns;
   const [latest] = returned;
+  if (!latest && !unknownIsbn && !undecided.bookIds.length) {
+    return (
+      <EmptyState
+        icon="return"
+        title="Scan a book to return it"
+        message="There is nothing to tap. Each book is returned at once, and its shelf shows here."
+      />
+    );
+  }
   return (
     <>
-      {undecided.map((book) => (
-        <WhoseCopy key={book.id} book={book} returns={returns} />
+      {unknownIsbn && <WhichBook isbn13={unknownIsbn} returns={returns} />}
+      {undecided.bookIds.map((bookId) => (
+        <WhoseCopy key={bookId} bookId={bookId} returns={returns} />
       ))}
       {latest && <WhereItGoes {...latest} />}
       {latest && (
@@ -61,6 +81,7 @@ function ReturnedLine({ details: { book, student, loan }, undo }: Returned): Rea
       actions={
         <Button
           label="Undo"
+          leaves
           spokenLabel={`Undo ${book.title}`}
           variant="link"
           onPress={() => undo().catch(showFailure)}

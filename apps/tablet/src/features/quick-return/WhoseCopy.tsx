@@ -1,31 +1,22 @@
-import type { Book } from '@bookcubby/records';
 import type { ReactNode } from 'react';
-import { Button, Card } from '@/components';
+import { Card } from '@/components';
 import { useLoansOfBook } from '@/data';
 import { showFailure } from '@/state/toast';
-import { BookLine } from '@/widgets/books/BookLine';
 import { HolderLine } from '@/widgets/loans/HolderLine';
+import { PendingScanLine } from '@/widgets/scanner/PendingScanLine';
 import type { Returns } from './useReturns';
 
-export function WhoseCopy({ book, returns }: { book: Book; returns: Returns }): ReactNode {
-  const out = useLoansOfBook(book.id, 'Open');
-  const lost = useLoansOfBook(book.id, 'Lost');
+export function WhoseCopy({ bookId, returns }: { bookId: string; returns: Returns }): ReactNode {
+  const loans = [...useLoansOfBook(bookId, 'Open'), ...useLoansOfBook(bookId, 'Lost')];
+  if (!loans[0]) return null;
   return (
     <Card>
-      <BookLine
-        book={book}
+      <PendingScanLine
+        book={loans[0].book}
         detail="Whose copy is this?"
-        actions={
-          <Button
-            label="Dismiss"
-            icon="close"
-            iconOnly
-            variant="plain"
-            onPress={() => returns.settle(book.id)}
-          />
-        }
+        scans={returns.undecided}
       />
-      {[...out, ...lost].map((details) => (
+      {loans.map((details) => (
         <HolderLine
           key={details.loan.id}
           details={details}

@@ -1,9 +1,9 @@
-import type { Book } from '@bookcubby/records';
 import { quoted } from '@bookcubby/rules';
 import type { LoanDetails } from '@bookcubby/store';
 import { useState } from 'react';
 import { useStore } from '@/data';
 import { takeCopyBack } from '@/widgets/loans/returnLoan';
+import { usePendingScans, type PendingScans } from '@/widgets/scanner/usePendingScans';
 import type { Verdict } from '@/widgets/scanner/useScanning';
 
 export interface Returned {
@@ -12,37 +12,52 @@ export interface Returned {
 }
 
 export interface Returns {
-  /** Scanned books whose loan the teacher must choose. They wait without holding up the line. */
-  undecided: readonly Book[];
+  /** Scanned books whose loan the teacher must choose. */
+  undecided: PendingScans;
+  /** The latest barcode that the catalog lacks, if a book that is out could be its owner. */
+  unknownIsbn: string | null;
   /** The latest first. */
   returned: readonly Returned[];
   receive: (isbn13: string) => Promise<Verdict>;
   takeBack: (details: LoanDetails) => Promise<void>;
-  settle: (bookId: string) => void;
+  takeBackAs: (details: LoanDetails, isbn13: string) => Promise<void>;
+  dismissUnknown: () => void;
+}
+
+export function lacksIsbn({ loan, book }: LoanDetails): boolean {
+  return loan.status === 'Open' && !book.isbn13;
 }
 
 export function useReturns(): Returns {
   const store = useStore();
-  const [undecided, setUndecided] = useState<Book[]>([]);
+  const undecided = usePendingScans();
+  const [unknownIsbn, setUnknownIsbn] = useState<string | null>(null);
   const [returned, setReturned] = useState<Returned[]>([]);
-  const settle = (bookId: string): void =>
-    setUndecided((books) => books.filter(({ id }) => id !== bookId));
 
-  async function takeBack(details: LoanDetails): Promise<void> {
-    const { loan, book } = details;
-    const done = await takeCopyBack(store, loan);
+  async function takeBack(details: LoanDetails, alsoUndo?: () => Promise<void>): Promise<void> {
+    const done = await takeCopyBack(store, details.loan);
     const undo = async (): Promise<void> => {
       await done.undo();
       setReturned((all) => all.filter((other) => other.details !== details));
+      await alsoUndo?.();
     };
     setReturned((earlier) => [{ details, undo }, ...earlier]);
-    settle(book.id);
+    undecided.settleOne(details.book.id);
+  }
+
+  async function takeBackAs(details: LoanDetails, isbn13: string): Promise<void> {
+    const attached = await store.attachIsbn(details.book.id, isbn13);
+    setUnknownIsbn(null);
+    await takeBack(details, attached.undo);
   }
 
   async function receive(isbn13: string): Promise<Verdict> {
     const { library } = store;
     const book = library.entryWithIsbn(isbn13)?.book;
-    if (!book) return { tone: 'danger', message: 'This book isn’t in the catalog.' };
+    if (!book) {
+      if (library.loans().some(lacksIsbn)) setUnknownIsbn(isbn13);
+      return { tone: 'danger', message: 'This barcode isn’t in the catalog.' };
+    }
 
     const title = quoted(book.title);
     const out = library.loansOfBook(book.id, 'Open');
@@ -58,13 +73,20 @@ export function useReturns(): Returns {
         hint: shelf && `It goes on ${shelf.code}.`,
       };
     }
-    settle(book.id);
-    setUndecided((books) => [book, ...books]);
+    undecided.add(book.id);
     return {
       tone: 'warning',
       message: out.length ? 'Choose whose copy this is.' : 'This book was marked lost.',
     };
   }
 
-  return { undecided, returned, receive, takeBack, settle };
+  return {
+    undecided,
+    unknownIsbn,
+    returned,
+    receive,
+    takeBack,
+    takeBackAs,
+    dismissUnknown: () => setUnknownIsbn(null),
+  };
 }

@@ -41,6 +41,7 @@ function AdditionLine({
       actions={
         <Button
           label="Undo"
+          leaves
           spokenLabel={`Undo ${book.title}`}
           variant="link"
           onPress={() => addition.undo().then(onUndone, showFailure)}

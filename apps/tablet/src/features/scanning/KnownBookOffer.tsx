@@ -4,7 +4,7 @@ import { Button, Card, CardBody, Inline } from '@/components';
 import { useEntry, useStore } from '@/data';
 import { showFailure } from '@/state/toast';
 import { addCopyOf } from '@/widgets/books/additions';
-import { BookLine } from '@/widgets/books/BookLine';
+import { PendingScanLine } from '@/widgets/scanner/PendingScanLine';
 import { useGo } from '@/widgets/useGo';
 import type { Box } from './useBox';
 
@@ -16,23 +16,15 @@ export function KnownBookOffer({ bookId, box }: { bookId: string; box: Box }): R
 
   async function addCopy(): Promise<void> {
     box.record(await addCopyOf(store, bookId));
-    box.dismissKnown(bookId);
+    box.known.settleOne(bookId);
   }
 
   return (
     <Card>
-      <BookLine
+      <PendingScanLine
         book={entry.book}
         detail={`${counted(entry.circulating, 'copy', 'copies')} in the catalog`}
-        actions={
-          <Button
-            label="Dismiss"
-            icon="close"
-            iconOnly
-            variant="plain"
-            onPress={() => box.dismissKnown(bookId)}
-          />
-        }
+        scans={box.known}
       />
       <CardBody>
         <Inline>

@@ -10,16 +10,16 @@ import { KnownBookOffer } from './KnownBookOffer';
 import type { Box } from './useBox';
 
 export function ScanPane({ box, scanning }: { box: Box; scanning: Scanning }): ReactNode {
-  const { isWide } = useWindowShape();
+  const { isSplit } = useWindowShape();
   const waiting = box.queue.slice(1).flatMap((book) => book.isbn13 ?? []);
   return (
     <TaskPane side title="Scan ISBN" actions={<LeaveButton label="Done" />}>
       <Scroll inset gap="lg">
         <Scanner scanning={scanning} listening={!box.queue.length} />
-        {box.knownBookIds.map((bookId) => (
+        {box.known.bookIds.map((bookId) => (
           <KnownBookOffer key={bookId} bookId={bookId} box={box} />
         ))}
-        {!isWide && <NoBarcodeButton box={box} />}
+        {!isSplit && <NoBarcodeButton box={box} />}
         {waiting.length > 0 && (
           <Section title={`Waiting for a title · ${waiting.length}`}>
             <Inline wrap>

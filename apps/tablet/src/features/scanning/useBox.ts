@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useStore } from '@/data';
 import { usePorts } from '@/ports';
 import type { Addition, CarriedOver } from '@/widgets/books/additions';
+import { usePendingScans, type PendingScans } from '@/widgets/scanner/usePendingScans';
 import type { Verdict } from '@/widgets/scanner/useScanning';
 
 interface NewBook {
@@ -12,15 +13,14 @@ interface NewBook {
 export interface Box {
   /** New books in the order scanned. The first is the one in the form. */
   queue: readonly NewBook[];
-  /** Scanned books that the catalog already has, each waiting for the teacher's word. */
-  knownBookIds: readonly string[];
+  /** Scanned books that the catalog already has. */
+  known: PendingScans;
   /** The latest first. */
   additions: readonly Addition[];
   carriedOver?: CarriedOver;
   receive: (isbn13: string) => Verdict;
   addByHand: () => void;
   nextBook: () => void;
-  dismissKnown: (bookId: string) => void;
   record: (addition: Addition) => void;
   forget: (addition: Addition) => void;
 }
@@ -32,7 +32,7 @@ export function useBox(startByHand: boolean): Box {
   const [queue, setQueue] = useState<NewBook[]>(() =>
     startByHand ? [{ bookId: newId(), isbn13: null }] : [],
   );
-  const [knownBookIds, setKnownBookIds] = useState<string[]>([]);
+  const known = usePendingScans();
   const [additions, setAdditions] = useState<Addition[]>([]);
 
   function enqueue(isbn13: string | null): void {
@@ -41,14 +41,19 @@ export function useBox(startByHand: boolean): Box {
   }
 
   function receive(isbn13: string): Verdict {
-    const known = store.library.entryWithIsbn(isbn13);
-    if (known) {
-      setKnownBookIds((ids) => [...new Set([known.book.id, ...ids])]);
+    const entry = store.library.entryWithIsbn(isbn13);
+    if (entry) {
+      known.add(entry.book.id);
       return { tone: 'good', message: 'You already have this book.' };
     }
     const place = queue.findIndex((book) => book.isbn13 === isbn13);
-    if (place === 0) return { tone: 'warning', message: 'That’s the book you’re adding now.' };
-    if (place > 0) return { tone: 'warning', message: 'That book is already waiting.' };
+    if (place >= 0) {
+      // Not counted as a copy, since a book passes the camera again while its title is read.
+      const message = place
+        ? 'That book is already waiting.'
+        : 'That’s the book you’re adding now.';
+      return { tone: 'warning', message, hint: 'If you have several, set Copies in its form.' };
+    }
     enqueue(isbn13);
     return {
       tone: 'good',
@@ -58,13 +63,12 @@ export function useBox(startByHand: boolean): Box {
 
   return {
     queue,
-    knownBookIds,
+    known,
     additions,
     carriedOver: additions.find((addition) => addition.carriedOver)?.carriedOver,
     receive,
     addByHand: () => enqueue(null),
     nextBook: () => setQueue((books) => books.filter((book) => book !== queue[0])),
-    dismissKnown: (bookId) => setKnownBookIds((ids) => ids.filter((id) => id !== bookId)),
     record: (addition) => setAdditions((earlier) => [addition, ...earlier]),
     forget: (addition) => setAdditions((all) => all.filter((other) => other !== addition)),
   };

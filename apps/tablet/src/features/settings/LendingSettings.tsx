@@ -35,8 +35,7 @@ function LoanPeriod(): ReactNode {
   const loanDays = useLibrary((library) => library.settings.loanDays);
   const [unsaved, setUnsaved] = useState<{ typed: string; error?: string }>();
 
-  async function change(typed: string): Promise<void> {
-    setUnsaved({ typed });
+  async function save(typed: string): Promise<void> {
     const error = await store.setLoanDays(Number(typed)).catch(messageOf);
     // A later keystroke has the last word.
     setUnsaved((latest) =>
@@ -50,7 +49,8 @@ function LoanPeriod(): ReactNode {
         <Stepper
           label="Loan period in days"
           value={unsaved?.typed ?? String(loanDays)}
-          onChange={(typed) => void change(typed)}
+          onChange={(typed) => setUnsaved({ typed })}
+          onSettle={(typed) => void save(typed)}
           min={1}
           max={LIMITS.loanDays}
           error={unsaved?.error}

@@ -20,7 +20,7 @@ interface Props {
 export function ImportPanes({ workbook, ...options }: Props): ReactNode {
   const go = useGo();
   const store = useStore();
-  const { isWide } = useWindowShape();
+  const { isSplit } = useWindowShape();
   const plan = useImportPlan(workbook);
   const work = useLongWork();
   const [wantsOptions, setWantsOptions] = useState(false);
@@ -38,7 +38,7 @@ export function ImportPanes({ workbook, ...options }: Props): ReactNode {
   const footer =
     work.fraction === null ? (
       <>
-        {!isWide && (
+        {!isSplit && (
           <Button
             label={wantsOptions ? 'Preview' : 'Columns'}
             onPress={() => setWantsOptions(!wantsOptions)}
@@ -66,7 +66,7 @@ export function ImportPanes({ workbook, ...options }: Props): ReactNode {
     />
   );
 
-  if (!isWide) {
+  if (!isSplit) {
     return (
       <TaskPane title="Import Books" actions={leave} footer={footer}>
         {wantsOptions ? settings : preview}

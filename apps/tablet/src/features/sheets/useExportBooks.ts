@@ -1,20 +1,9 @@
-import type { ListedBook } from '@bookcubby/records';
 import { counted, type CatalogEntry } from '@bookcubby/rules';
 import { writeCatalogCsv } from '@bookcubby/sheets';
-import type { Library } from '@bookcubby/store';
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { useStore, useToday } from '@/data';
 import { usePorts } from '@/ports';
 import { showFailure, showToast } from '@/state/toast';
-
-function toListedBook({ rows }: Library, { book, circulating }: CatalogEntry): ListedBook {
-  return {
-    ...book,
-    copies: circulating,
-    genre: rows.genres.get(book.genreId)?.name ?? null,
-    shelf: rows.shelves.get(book.shelfId) ?? null,
-  };
-}
 
 export function useExportBooks(): (entries: readonly CatalogEntry[]) => Promise<void> {
   const store = useStore();
@@ -22,7 +11,7 @@ export function useExportBooks(): (entries: readonly CatalogEntry[]) => Promise<
   const { files, documents } = usePorts();
 
   async function exportBooks(entries: readonly CatalogEntry[]): Promise<void> {
-    const csv = writeCatalogCsv(entries.map((entry) => toListedBook(store.library, entry)));
+    const csv = writeCatalogCsv(store.library.listed(entries));
     // The last export goes only now, since the app that it was shared to may read it late.
     const folder = `${files.cacheDir}/catalog`;
     const path = `${folder}/Bookcubby-catalog-${today}.csv`;

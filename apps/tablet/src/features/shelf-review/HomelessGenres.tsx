@@ -1,5 +1,5 @@
 import type { Genre, Shelf } from '@bookcubby/records';
-import { counted } from '@bookcubby/rules';
+import { counted, countFacet } from '@bookcubby/rules';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import {

@@ -78,12 +78,14 @@ function GroupHeading({ from, moves, isFirst }: Group & { isFirst: boolean }): R
         <Inline gap="none">
           <Button
             label="Dismiss these"
+            leaves
             spokenLabel={`Dismiss these ${which}`}
             variant="plain"
             onPress={() => dismiss(moves)}
           />
           <Button
             label="Apply these"
+            leaves
             spokenLabel={`Apply these ${which}`}
             variant="link"
             onPress={() => apply(moves)}

@@ -42,12 +42,14 @@ export function SuggestionRow({ suggestion }: { suggestion: ShelfSuggestion }): 
         <>
           <Button
             label="Dismiss"
+            leaves
             spokenLabel={`Dismiss ${book.title}`}
             variant="plain"
             onPress={() => dismiss([suggestion])}
           />
           <Button
             label="Apply"
+            leaves
             spokenLabel={`Apply: move ${book.title} to ${to}`}
             onPress={() => apply([suggestion])}
           />

@@ -3,6 +3,7 @@ import { counted } from '@bookcubby/rules';
 import { useState, type ReactNode } from 'react';
 import { ConfirmDialog, Select } from '@/components';
 import { useShelfLoad, useStore } from '@/data';
+import { setFilter } from '@/state/catalogQuery';
 import { announce } from '@/state/toast';
 import { useShelfOptions } from '@/widgets/books/options';
 
@@ -29,7 +30,11 @@ export function DeleteShelfDialog({
       }
       confirmLabel={books ? 'Move and delete' : 'Delete'}
       isIncomplete={moveTo === UNDECIDED.value}
-      onConfirm={() => announce(store.deleteShelf(shelf.id, moveTo), `Shelf ${shelf.code} deleted`)}
+      onConfirm={() =>
+        announce(store.deleteShelf(shelf.id, moveTo), `Shelf ${shelf.code} deleted`).then(() =>
+          setFilter('shelf', []),
+        )
+      }
       onClose={onClose}
     >
       {books > 0 && (

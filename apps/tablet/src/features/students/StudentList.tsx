@@ -16,12 +16,12 @@ import { useCirculation, useToday } from '@/data';
 import { useWindowShape } from '@/responsive';
 import { usePanes } from '@/state/panes';
 import { StudentLine } from '@/widgets/students/StudentLine';
-import { useClassFilter } from '@/widgets/students/useClassFilter';
+import { classFilter } from '@/widgets/students/classFilter';
 import { useGo } from '@/widgets/useGo';
 
 export function StudentList({ students }: { students: readonly Student[] }): ReactNode {
   const { out, overdue } = useCirculation();
-  const inClass = useClassFilter(students);
+  const inClass = classFilter(students, ...useState<string | null>(null));
   const [query, setQuery] = useState('');
   const [concern, setConcern] = useState<string>();
 

@@ -9,6 +9,7 @@ import { HandOverButton, TakeBackButton } from '@/features/checkout/HandOver';
 import { Pile } from '@/features/checkout/Pile';
 import { useCheckout } from '@/features/checkout/useCheckout';
 import { useWindowShape } from '@/responsive';
+import { useLeaveGuard } from '@/widgets/forms/useLeaveGuard';
 import { LeaveButton } from '@/widgets/LeaveButton';
 import { CurrentLoans } from '@/widgets/loans/CurrentLoans';
 import { HandScannerZone } from '@/widgets/scanner/HandScannerZone';
@@ -16,12 +17,16 @@ import { Scanner } from '@/widgets/scanner/Scanner';
 import { useScanning } from '@/widgets/scanner/useScanning';
 
 export function CheckoutScreen(): ReactNode {
-  const { isWide } = useWindowShape();
+  const { isSplit, isPhone } = useWindowShape();
   const isFocused = useIsFocused();
   const isHandedOver = useIsHandedOver();
   const checkout = useCheckout();
   const scanning = useScanning(checkout.receive);
-  const { student } = checkout;
+  const { student, readyCount } = checkout;
+  const guard = useLeaveGuard(
+    Boolean(student && readyCount),
+    'These books have not been checked out.',
+  );
 
   const exit = isHandedOver ? <TakeBackButton /> : <LeaveButton label="Done" />;
   const bookFinders = isFocused && (
@@ -34,7 +39,7 @@ export function CheckoutScreen(): ReactNode {
   return (
     <Task>
       <HandScannerZone onCode={scanning.read}>
-        {isWide && (
+        {isSplit && (
           <TaskPane side title="Checkout" actions={exit}>
             <Scroll inset gap="md">
               {bookFinders}
@@ -42,19 +47,20 @@ export function CheckoutScreen(): ReactNode {
           </TaskPane>
         )}
         <TaskPane
-          title={!isWide ? 'Checkout' : student ? 'Scan the books' : 'Who is borrowing?'}
+          title={!isSplit ? 'Checkout' : student ? 'Scan the books' : 'Who is borrowing?'}
           actions={
             <>
               {!isHandedOver && <HandOverButton />}
-              {!isWide && exit}
+              {!isSplit && exit}
             </>
           }
           footer={<CheckoutFooter checkout={checkout} />}
         >
           <Scroll inset gap="lg" rewindOn={student?.id}>
+            {!isSplit && !isPhone && bookFinders}
             {!student && <Pile checkout={checkout} />}
             <Borrower checkout={checkout} />
-            {student && !isWide && bookFinders}
+            {student && isPhone && bookFinders}
             {student && <Pile checkout={checkout} />}
             {student && !isHandedOver && (
               <CurrentLoans studentId={student.id} title="Already has" />
@@ -62,6 +68,7 @@ export function CheckoutScreen(): ReactNode {
           </Scroll>
         </TaskPane>
       </HandScannerZone>
+      {guard.question}
     </Task>
   );
 }

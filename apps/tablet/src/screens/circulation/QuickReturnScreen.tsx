@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { EmptyState, Scroll, Task, TaskPane } from '@/components';
+import { Scroll, Task, TaskPane } from '@/components';
 import { ReturnLog } from '@/features/quick-return/ReturnLog';
 import { useReturns } from '@/features/quick-return/useReturns';
 import { useWindowShape } from '@/responsive';
@@ -8,29 +8,20 @@ import { Scanner } from '@/widgets/scanner/Scanner';
 import { useScanning } from '@/widgets/scanner/useScanning';
 
 export function QuickReturnScreen(): ReactNode {
-  const { isWide } = useWindowShape();
+  const { isSplit } = useWindowShape();
   const returns = useReturns();
   const scanning = useScanning(returns.receive);
-  const log =
-    returns.returned.length || returns.undecided.length ? (
-      <ReturnLog returns={returns} />
-    ) : (
-      <EmptyState
-        icon="return"
-        title="Scan a book to return it"
-        message="There is nothing to tap. Each book is returned at once, and its shelf shows here."
-      />
-    );
+  const log = <ReturnLog returns={returns} />;
 
   return (
     <Task>
       <TaskPane side title="Quick Return" actions={<LeaveButton label="Done" />}>
         <Scroll inset gap="lg">
           <Scanner scanning={scanning} />
-          {!isWide && log}
+          {!isSplit && log}
         </Scroll>
       </TaskPane>
-      {isWide && (
+      {isSplit && (
         <TaskPane title="Back on the shelf">
           <Scroll inset gap="lg" rewindOn={scanning.verdict}>
             {log}

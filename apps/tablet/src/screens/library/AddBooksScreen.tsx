@@ -11,7 +11,7 @@ import { useScanning } from '@/widgets/scanner/useScanning';
 /** Both Add Book and Scan ISBN, since "Save and scan next" turns the one into the other. */
 export function AddBooksScreen({ route, navigation }: ScreenProps<'AddBooks'>): ReactNode {
   const isScanning = route.params.scanning;
-  const { isWide } = useWindowShape();
+  const { isSplit } = useWindowShape();
   const box = useBox(!isScanning);
   const scanning = useScanning(box.receive);
   const [current] = box.queue;
@@ -24,7 +24,7 @@ export function AddBooksScreen({ route, navigation }: ScreenProps<'AddBooks'>): 
 
   return (
     <Task>
-      {isScanning && (isWide || !current) && <ScanPane box={box} scanning={scanning} />}
+      {isScanning && (isSplit || !current) && <ScanPane box={box} scanning={scanning} />}
       {current ? (
         <NewBookPane
           key={current.bookId}
@@ -36,7 +36,7 @@ export function AddBooksScreen({ route, navigation }: ScreenProps<'AddBooks'>): 
           onCancel={isScanning ? box.nextBook : () => navigation.goBack()}
         />
       ) : (
-        isWide && <ReadyForNextBook box={box} />
+        isSplit && <ReadyForNextBook box={box} />
       )}
     </Task>
   );

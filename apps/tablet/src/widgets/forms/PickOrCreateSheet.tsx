@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Button, PickOneSheet, type SheetProps } from '@/components';
+import { afterLeaving, Button, PickOneSheet, useCloseThen, type SheetProps } from '@/components';
 import { useGenreOptions, useShelfOptions } from '@/widgets/books/options';
 import { ShelfDialog } from '@/widgets/shelves/ShelfDialog';
 import { NewGenreDialog } from './NewGenreDialog';
@@ -12,24 +12,28 @@ interface Props extends SheetProps {
 
 export function PickOrCreateSheet({ kind, ...sheet }: Props): ReactNode {
   const options = { genre: useGenreOptions(), shelf: useShelfOptions() };
-  const CreateDialog = kind === 'genre' ? NewGenreDialog : ShelfDialog;
-  const [isCreating, setCreating] = useState(false);
-
-  function pickNew(id: string): void {
-    sheet.onClose();
-    sheet.onPick(id);
-  }
-
   return (
     <PickOneSheet
       choices={options[kind]}
-      footer={
-        <>
-          <Button label={`New ${kind}`} icon="add" onPress={() => setCreating(true)} />
-          {isCreating && <CreateDialog onSaved={pickNew} onClose={() => setCreating(false)} />}
-        </>
-      }
+      footer={<CreateButton kind={kind} onPick={sheet.onPick} />}
       {...sheet}
     />
+  );
+}
+
+function CreateButton({ kind, onPick }: Pick<Props, 'kind' | 'onPick'>): ReactNode {
+  const closeSheetThen = useCloseThen();
+  const [isCreating, setCreating] = useState(false);
+  const CreateDialog = kind === 'genre' ? NewGenreDialog : ShelfDialog;
+  return (
+    <>
+      <Button label={`New ${kind}`} icon="add" onPress={() => setCreating(true)} />
+      {isCreating && (
+        <CreateDialog
+          onSaved={(id) => afterLeaving(() => closeSheetThen(() => onPick(id)))}
+          onClose={() => setCreating(false)}
+        />
+      )}
+    </>
   );
 }

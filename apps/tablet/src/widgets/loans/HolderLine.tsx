@@ -26,6 +26,7 @@ export function HolderLine({
       actions={
         <Button
           label={action}
+          leaves
           spokenLabel={`${action}, ${student.displayName}`}
           onPress={onAction}
         />

@@ -9,9 +9,11 @@ const SECOND_LOOK_MS = 500;
 export class BarcodeWatcher {
   private readonly lastSeen = new Map<string, number>();
   private lastIsbnAt = -Infinity;
+  private pausedAt?: number;
   private complaint?: ReturnType<typeof setTimeout>;
 
   see(text: string, report: (code: string) => void): void {
+    if (this.pausedAt) this.resume();
     const now = Date.now();
     const isbn = parseIsbn(text);
     const code = isbn ?? text;
@@ -20,15 +22,23 @@ export class BarcodeWatcher {
 
     if (isbn) {
       this.lastIsbnAt = now;
-      this.stop();
+      clearTimeout(this.complaint);
       if (isNewShowing) report(isbn);
     } else if (isNewShowing && now - this.lastIsbnAt > SECOND_LOOK_MS) {
-      this.stop();
+      clearTimeout(this.complaint);
       this.complaint = setTimeout(() => report(text), SECOND_LOOK_MS);
     }
   }
 
-  stop(): void {
+  /** Time with the camera off does not count as time out of view. */
+  pause(): void {
     clearTimeout(this.complaint);
+    this.pausedAt ??= Date.now();
+  }
+
+  resume(): void {
+    const pause = Date.now() - (this.pausedAt ?? Date.now());
+    for (const [code, at] of this.lastSeen) this.lastSeen.set(code, at + pause);
+    this.pausedAt = undefined;
   }
 }

@@ -1,7 +1,7 @@
 import { parseIsbn } from '@bookcubby/rules';
 import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
-import type { TextInput } from 'react-native';
-import { EndButton, FieldBox, Icon, Input } from '@/components';
+import { Keyboard, type TextInput } from 'react-native';
+import { EndButton, FieldBox, Icon, Input, raiseKeyboardOnAndroid } from '@/components';
 import { KeepsCodes } from './HandScannerZone';
 
 const SHORTEST_BARCODE = 8;
@@ -18,7 +18,10 @@ export function IsbnField({ onCode, input }: Props): ReactNode {
   const [wantsKeyboard, setWantsKeyboard] = useState(false);
 
   useEffect(() => {
-    if (wantsKeyboard) input.current?.focus();
+    if (!wantsKeyboard) return;
+    raiseKeyboardOnAndroid(() => input.current);
+    const hiding = Keyboard.addListener('keyboardDidHide', () => setWantsKeyboard(false));
+    return () => hiding.remove();
   }, [input, wantsKeyboard]);
 
   function submit(typed: string): void {
@@ -30,12 +33,6 @@ export function IsbnField({ onCode, input }: Props): ReactNode {
     setText(refused.current);
     if (!refused.current) setWantsKeyboard(false);
     onCode(code);
-  }
-
-  /** The on-screen keyboard rises only as the focus arrives, so the focus must leave first. */
-  function askForKeyboard(): void {
-    if (!wantsKeyboard) input.current?.blur();
-    setWantsKeyboard(true);
   }
 
   return (
@@ -50,7 +47,7 @@ export function IsbnField({ onCode, input }: Props): ReactNode {
           onChange={setText}
           onSubmit={submit}
           onFocusChange={setFocused}
-          onTouchEnd={askForKeyboard}
+          onTouchEnd={() => setWantsKeyboard(true)}
           showSoftInputOnFocus={wantsKeyboard}
           {...ISBN_KEYBOARD}
         />

@@ -4,22 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Stack } from '@/components';
 import { useDeviceChoice } from '@/data';
 import { usePorts } from '@/ports';
-import { BarcodeWatcher } from './BarcodeWatcher';
+import type { Scanning } from './useScanning';
 
 interface Props {
-  onCode: (code: string) => void;
+  scanning: Scanning;
   onUnavailable: () => void;
 }
 
 /** The camera's picture and its buttons, filling the parent. */
-export function LiveCamera({ onCode, onUnavailable }: Props): ReactNode {
+export function LiveCamera({ scanning: { watcher, read }, onUnavailable }: Props): ReactNode {
   const { Camera } = usePorts().scanner;
   const [facing, setFacing] = useDeviceChoice('cameraFacing');
   const [torch, setTorch] = useState(false);
   const [{ hasTorch, canFlip }, setAbilities] = useState({ hasTorch: false, canFlip: false });
-  const [watcher] = useState(() => new BarcodeWatcher());
   const otherFacing = facing === 'back' ? 'front' : 'back';
-  useEffect(() => () => watcher.stop(), [watcher]);
+  useEffect(() => () => watcher.pause(), [watcher]);
 
   return (
     <>
@@ -27,8 +26,11 @@ export function LiveCamera({ onCode, onUnavailable }: Props): ReactNode {
         <Camera
           facing={facing}
           torch={torch && hasTorch}
-          onCode={(text) => watcher.see(text, onCode)}
-          onReady={setAbilities}
+          onCode={(text) => watcher.see(text, read)}
+          onReady={(abilities) => {
+            watcher.resume();
+            setAbilities(abilities);
+          }}
           onUnavailable={onUnavailable}
         />
       </View>

@@ -15,17 +15,18 @@ const VERDICT_SHOWN_MS = 5000;
 export function Viewfinder({ scanning }: { scanning: Scanning }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { isPhone } = useWindowShape();
+  const { isPhone, isShort } = useWindowShape();
+  const isSmall = isPhone || isShort;
   const [access, onUnavailable] = useCameraAccess();
   const verdict = useWhileFresh(scanning.verdict);
   const hasPicture = access === 'asking' || access === 'granted';
   const ink = verdict ? (`${verdict.tone}OnPicture` as const) : 'onPicture';
 
   return (
-    <View style={[styles.panel, isPhone && styles.shortPanel, !hasPicture && styles.centered]}>
-      {access === 'granted' && <LiveCamera onCode={scanning.read} onUnavailable={onUnavailable} />}
+    <View style={[styles.panel, isSmall && styles.shortPanel, !hasPicture && styles.centered]}>
+      {access === 'granted' && <LiveCamera scanning={scanning} onUnavailable={onUnavailable} />}
       {hasPicture ? (
-        <View style={[styles.frame, isPhone && styles.shortFrame, { borderColor: colors[ink] }]}>
+        <View style={[styles.frame, isSmall && styles.shortFrame, { borderColor: colors[ink] }]}>
           <Icon name="barcode" size={72} color="pictureGlow" />
         </View>
       ) : (

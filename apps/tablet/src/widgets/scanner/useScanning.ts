@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { usePorts } from '@/ports';
 import { messageOf } from '@/state/toast';
+import { BarcodeWatcher } from './BarcodeWatcher';
 
 /** What came of one scan, in a few words. */
 export interface Verdict {
@@ -13,6 +14,8 @@ export interface Verdict {
 
 export interface Scanning {
   verdict?: Verdict;
+  /** Outlives the camera, which a narrow window puts away between books. */
+  watcher: BarcodeWatcher;
   /** Takes a code from the camera, a hand scanner or the keyboard. */
   read: (code: string) => void;
 }
@@ -27,6 +30,7 @@ function notAnIsbn(code: string): Verdict {
 export function useScanning(onIsbn: (isbn13: string) => Verdict | Promise<Verdict>): Scanning {
   const { system } = usePorts();
   const [verdict, setVerdict] = useState<Verdict>();
+  const [watcher] = useState(() => new BarcodeWatcher());
 
   async function judge(code: string): Promise<Verdict> {
     const isbn13 = parseIsbn(code);
@@ -43,5 +47,5 @@ export function useScanning(onIsbn: (isbn13: string) => Verdict | Promise<Verdic
     AccessibilityInfo.announceForAccessibility(next.message);
   }
 
-  return { verdict, read: (code) => void judge(code).then(show) };
+  return { verdict, watcher, read: (code) => void judge(code).then(show) };
 }

@@ -1,5 +1,5 @@
 import type { Student } from '@bookcubby/records';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Chip } from '@/components';
 import { classGroupsOf, classKeyOf } from './classGroups';
 
@@ -10,8 +10,11 @@ export interface ClassFilter {
   chips: ReactNode[];
 }
 
-export function useClassFilter(students: readonly Student[]): ClassFilter {
-  const [chosenKey, setChosenKey] = useState<string>();
+export function classFilter(
+  students: readonly Student[],
+  chosenKey: string | null,
+  onChoose: (key: string | null) => void,
+): ClassFilter {
   const groups = classGroupsOf(students).filter(({ count }) => count < students.length);
   const chosen = groups.find(({ key }) => key === chosenKey);
   return {
@@ -23,7 +26,7 @@ export function useClassFilter(students: readonly Student[]): ClassFilter {
         label={group.name}
 
         active={group === chosen}
-        onPress={() => setChosenKey(group === chosen ? undefined : group.key)}
+        onPress={() => onChoose(group === chosen ? null : group.key)}
       />
     )),
   };
