@@ -21,6 +21,11 @@ export const type =
   (teacher) =>
     teacher.type(label, text);
 
+export const choose =
+  (label: string, option: string): Step =>
+  (teacher) =>
+    teacher.choose(label, option);
+
 export const scan =
   (code: string): Step =>
   (teacher) =>

@@ -1,5 +1,5 @@
 import { sampleIsbn } from '../sample/isbns';
-import { pick, scan, see, tab, tick, type, type Scenes, type Step } from './scene';
+import { choose, pick, scan, see, tab, tick, type, type Scenes, type Step } from './scene';
 
 const BOOK_LIST = `Title,Author,Genre,Level,Location,Copies,ISBN
 Stone Fox,John Reynolds Gardiner,Adventure/Dogs,P,ADV,3,
@@ -33,6 +33,11 @@ const handedOver = [
   'Save PIN',
   see('Tap your name'),
 ];
+const denyCamera: Step = ({ page }) => page.evaluate('bookcubby.camera = "denied"');
+const pickOwnBackup: Step = async (teacher) => {
+  const { name, content } = await teacher.receiveFile(/^Export a backup/);
+  await teacher.pickFile(/^Import a backup/, name, content);
+};
 
 /** Scenes on a new install. */
 export const EMPTY_SCENES: Scenes = {
@@ -45,7 +50,7 @@ export const EMPTY_SCENES: Scenes = {
   'shelf-review': [tab('Shelves'), 'Review'],
   'add-book': ['Add Book', type('ISBN', '123'), 'Save'],
   scan: ['Scan ISBN', scan('051000000675')],
-  'camera-denied': [({ page }) => page.evaluate('bookcubby.camera = "denied"'), 'Scan ISBN'],
+  'camera-denied': [denyCamera, 'Scan ISBN'],
   'unreadable-sheet': [
     pick(/^Import a spreadsheet/, 'list.pdf', '%PDF-1.7'),
     see('can’t be imported'),
@@ -74,9 +79,9 @@ export const SAMPLE_SCENES: Scenes = {
   'scan-a-box': [
     'Scan ISBN',
     ...addScanned('9780064400558', 'Encyclopedia Brown', 'Donald J. Sobol'),
-    (teacher) => teacher.choose('Genre', 'Mystery'),
-    (teacher) => teacher.choose('Shelf', 'MYS · Blue bin'),
-    (teacher) => teacher.choose('Reading level', '4'),
+    choose('Genre', 'Mystery'),
+    choose('Shelf', 'MYS · Blue bin'),
+    choose('Reading level', '4'),
     type('Tags', 'puzzles, series,'),
     'Save and scan next',
     ...addScanned('9780590435062', 'Cam Jansen', 'David A. Adler'),
@@ -132,14 +137,7 @@ export const SAMPLE_SCENES: Scenes = {
   'give-shelf': [tab('Shelves'), 'Review', /^Science Fiction/],
   settings: [tab('Settings')],
   reset: [tab('Settings'), /^Reset/],
-  restore: [
-    tab('Settings'),
-    async (teacher) => {
-      const { name, content } = await teacher.receiveFile(/^Export a backup/);
-      await teacher.pickFile(/^Import a backup/, name, content);
-    },
-    see('Back up first'),
-  ],
+  restore: [tab('Settings'), pickOwnBackup, see('Back up first')],
   licenses: [tab('Settings'), /^Licenses/],
 };
 

@@ -120,3 +120,19 @@ test('turning the tablet keeps the open book and a half-typed form', async ({ te
   await expect(teacher.find('textbox', 'Title')).toHaveValue('Half a tit');
   await expect(teacher.find('textbox', 'ISBN')).toHaveValue('9780590435062');
 });
+
+test('a tapped cover stays in view as the detail pane narrows the grid', async ({ teacher }) => {
+  await teacher.importBooks([
+    ...numberedBooks(200),
+    { Title: 'Hoot' },
+    ...numberedBooks(60).map(({ Title }) => ({ Title: `Zoo ${Title}` })),
+  ]);
+  await teacher.tap('Show as grid');
+  await teacher.seesRow('Show as list');
+  await teacher.tap('Jump to H');
+  await teacher.tap(/^Hoot/);
+
+  await teacher.seesRow('Close details');
+  await teacher.page.waitForTimeout(500);
+  await expect(teacher.find('button', /^Hoot/)).toBeInViewport();
+});

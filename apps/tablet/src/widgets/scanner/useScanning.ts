@@ -32,20 +32,18 @@ export function useScanning(onIsbn: (isbn13: string) => Verdict | Promise<Verdic
   const [verdict, setVerdict] = useState<Verdict>();
   const [watcher] = useState(() => new BarcodeWatcher());
 
-  async function judge(code: string): Promise<Verdict> {
-    const isbn13 = parseIsbn(code);
-    try {
-      return isbn13 ? await onIsbn(isbn13) : notAnIsbn(code);
-    } catch (error) {
-      return { tone: 'danger', message: messageOf(error) };
-    }
-  }
-
   function show(next: Verdict): void {
     setVerdict(next);
     system.buzz(next.tone === 'good' ? 'good' : 'bad');
     AccessibilityInfo.announceForAccessibility(next.message);
   }
 
-  return { verdict, watcher, read: (code) => void judge(code).then(show) };
+  function read(code: string): void {
+    const isbn13 = parseIsbn(code);
+    const outcome = isbn13 ? onIsbn(isbn13) : notAnIsbn(code);
+    if (!(outcome instanceof Promise)) return show(outcome);
+    outcome.then(show, (error) => show({ tone: 'danger', message: messageOf(error) }));
+  }
+
+  return { verdict, watcher, read };
 }
