@@ -15,8 +15,11 @@ export function editBooks(draft: Draft, bookIds: readonly string[], bulkEdit: Bu
   const edit = validated(bulkEditSchema, bulkEdit);
   const { addTags = [], removeTags = [] } = edit;
   const removed = new Set(removeTags.map(nameKey));
-  return bookIds
-    .flatMap((id) => draft.library.entry(id)?.book ?? [])
+  const chosen = new Set(bookIds);
+  // In the order stored, so that SQLite visits each page once and not once for each book on it.
+  return draft.library.rows.books
+    .all()
+    .filter((book) => chosen.has(book.id) && !book.deleted)
     .map((book) => {
       const {
         shelfId = book.shelfId,
