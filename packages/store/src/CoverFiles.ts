@@ -22,17 +22,13 @@ export class CoverFiles {
     return [this.files.libraryDir, 'covers', ...names].join('/');
   }
 
-  /** No name is used twice, which keeps image caches from showing an old photo. */
-  newName(): string {
-    return `${this.newId()}.jpg`;
-  }
-
   /** Copies a photo in, and gives its name. */
   async add(folder: string, photoPath: string): Promise<string> {
     if ((await this.files.size(photoPath)) > MOST_COVER_BYTES) {
       throw new Error('The photo is too large for a backup to hold.');
     }
-    const name = this.newName();
+    // No name is used twice, which keeps image caches from showing an old photo.
+    const name = `${this.newId()}.jpg`;
     try {
       await this.files.makeDir(this.path(folder));
       await this.files.copy(photoPath, this.path(folder, name));

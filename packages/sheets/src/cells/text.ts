@@ -26,7 +26,7 @@ export function quote(text: string): string {
   return `"${text.replaceAll('"', '""')}"`;
 }
 
-/** Keeps Excel from running text as a formula, or from turning `007` into 7 and `1-2` into a date. */
+/** Keeps Excel from running text as a formula, or turning `007` into 7 and `1-2` into a date. */
 export function guardText(text: string): string {
   if (FORMULA_LIKE.test(text)) return `'${text}`;
   return NUMBER_LIKE.test(text) && !PLAIN_NUMBER.test(text) ? `="${text}"` : text;

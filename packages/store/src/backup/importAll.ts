@@ -50,27 +50,30 @@ export function importAll(
   });
 }
 
-/** Writes each cover under a name of our own making, and gives the books with those names. */
+/** Writes each cover under its book's place in the list, and gives the books with those names. */
 async function unpackCovers(
   { covers, files }: Workings,
   { path, records: { books } }: CheckedBackup,
   folder: string,
   checkpoint: Checkpoint,
 ): Promise<readonly Book[]> {
-  const awaited = new Set(books.flatMap((book) => book.coverUri ?? []));
+  const awaited = new Map<string, number>();
+  books.forEach(({ coverUri }, place) => coverUri && awaited.set(coverUri, place));
   if (!awaited.size) return books;
 
-  const newNames = new Map<string | null, string>();
+  const renamed = [...books];
   const unpack = async ({ kind, key, json }: Part): Promise<void> => {
     if (kind !== 'item' || key !== COVERS) return;
     const { data: cover } = coverSchema.safeParse(parseJson(json));
-    if (!cover || !awaited.delete(cover.name)) return;
-    const name = covers.newName();
-    newNames.set(cover.name, name);
-    await files.writeBase64(covers.path(folder, name), cover.data);
+    const place = cover && awaited.get(cover.name);
+    if (!cover || place === undefined) return;
+    const coverUri = `${place}.jpg`;
+    awaited.delete(cover.name);
+    renamed[place] = { ...books[place]!, coverUri };
+    await files.writeBase64(covers.path(folder, coverUri), cover.data);
   };
   await files.makeDir(covers.path(folder));
   await readParts(files, path, unpack, checkpoint);
   if (awaited.size) throw new UnreadableBackup('damaged');
-  return books.map((book) => ({ ...book, coverUri: newNames.get(book.coverUri) ?? null }));
+  return renamed;
 }
