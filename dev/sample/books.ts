@@ -1,4 +1,4 @@
-/** By genre: title | author | level | copies | tags. The levels and tags are made up for the sample. */
+/** By genre: title | author | level | copies | tags. The levels and tags are made up. */
 export const SAMPLE_BOOKS: Record<string, string> = {
   Animals: `
     Because of Winn-Dixie | Kate DiCamillo | 4 | 3 | dogs, friendship, moving

@@ -107,3 +107,17 @@ test('a denied camera offers the settings, and is tried again on return', async 
   await teacher.tap('Use the front camera');
   await teacher.seesRow('Use the back camera');
 });
+
+test('the ISBN field leaves an open picker alone, but listens again after a tap on Copies', async ({
+  teacher,
+  page,
+}) => {
+  await teacher.tap('Scan ISBN');
+  await teacher.enterIsbn(CHARLOTTE);
+  await teacher.tap('More');
+  await expect(teacher.find('textbox', 'Type an ISBN')).toBeFocused();
+
+  await teacher.tap('Reading level', 'combobox');
+  await page.waitForTimeout(400);
+  await expect(teacher.find('combobox', 'Reading level')).toBeFocused();
+});

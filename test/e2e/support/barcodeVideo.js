@@ -1,7 +1,7 @@
 const [WIDTH, HEIGHT, BAR_WIDTH] = [640, 480, 4];
 const [BLACK, WHITE, NO_COLOR] = [16, 235, 128];
 
-// From the EAN-13 standard: each digit's left-hand bars, and the parities that carry the first digit.
+// EAN-13: each digit's left-hand bars, and the parities that carry the first digit.
 const ODD_BARS = [13, 25, 19, 61, 35, 49, 47, 59, 55, 11];
 const PARITIES = [0, 11, 13, 14, 19, 25, 28, 21, 22, 26];
 

@@ -6,6 +6,7 @@ import { Icon, Inline, Text } from '@/components/basics';
 import { Button } from '@/components/controls';
 import { themedStyles, useTheme } from '@/theme';
 import { Field, FieldBox, type FieldProps } from './Field';
+import { useKeyboardClaim } from './keyboard';
 
 export interface Option<Value> {
   value: Value;
@@ -29,7 +30,13 @@ export function Select<Value extends string | number | null>(props: Props<Value>
   const pickerStyles = usePickerStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setFocused] = useState(false);
+  const claimKeyboard = useKeyboardClaim();
   const shown = options.find((option) => option.value === value)?.label;
+
+  function changeFocus(hasFocus: boolean): void {
+    setFocused(hasFocus);
+    claimKeyboard(hasFocus);
+  }
 
   function choose(_: string, index: number): void {
     // The picker also calls this when its props change.
@@ -69,8 +76,8 @@ export function Select<Value extends string | number | null>(props: Props<Value>
                 'aria-label': label,
                 ...(Platform.OS === 'android' && { accessibilityLabel: label, prompt: label }),
                 itemStyle: { color: colors.text },
-                onFocus: () => setFocused(true),
-                onBlur: () => setFocused(false),
+                onFocus: () => changeFocus(true),
+                onBlur: () => changeFocus(false),
               }}
             >
               <View style={styles.face} />

@@ -7,7 +7,7 @@ export const FOCUS_SETTLE_MS = 100;
 const claimants = new Set<string>();
 const dropListeners = new Set<() => void>();
 
-/** Whether a text field or an overlay has the keyboard, so that no other field should take it. */
+/** Whether a field or an overlay has the keyboard, so that no other field should take it. */
 export function isKeyboardSpokenFor(): boolean {
   return claimants.size > 0;
 }

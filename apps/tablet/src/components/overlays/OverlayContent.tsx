@@ -12,7 +12,7 @@ export function afterLeaving(next: () => unknown): void {
 
 const CloseContext = createContext(() => {});
 
-/** Gives a function that closes the dialog or sheet around the caller, and then does what's next. */
+/** Gives a function that closes the dialog or sheet around the caller, and then acts. */
 export function useCloseThen(): (next?: () => unknown) => void {
   const close = use(CloseContext);
   return (next = () => {}) => {

@@ -9,7 +9,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A hand scanner types into whichever field has the focus. In here, its codes are taken back out. */
+/** A hand scanner types into whichever field has the focus. Here its codes are taken back out. */
 export function HandScannerZone({ onCode, children }: Props): ReactNode {
   function takeCode(text: string): string | null {
     const code = splitTrailingIsbn(text)?.code ?? OTHER_BARCODE.exec(text)?.[0];

@@ -9,7 +9,7 @@ export interface PendingScans {
   dismiss: (bookId: string) => void;
 }
 
-/** Scans that wait for the teacher's word without holding up the next. A class set is many scans. */
+/** Scans that wait for the teacher's word without holding up the next. Repeats each count. */
 export function usePendingScans(): PendingScans {
   const [scans, setScans] = useState<string[]>([]);
   return {
