@@ -94,6 +94,8 @@ test('Quick Return offers Found for a lost book', async ({ teacher }) => {
 
 test('a double tap on Return does not also return the row that slides up', async ({ teacher }) => {
   await teacher.lend('Theo K.', CHARLOTTE);
+  // With the clock stopped, two taps are a double tap however slow the machine.
+  await teacher.page.clock.setFixedTime('2027-03-01T10:00:00-05:00');
   await teacher.find('button', /^Return Holes/).dblclick({ delay: 50 });
   await teacher.sees('“Holes” returned');
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Card, CardBody, Line, Scroll, Section, Text } from '@/components';
+import { Line, Scroll, Section, Text, UnfoldingCard } from '@/components';
 import licenses from './licenses.json';
 
 export function LicenseList(): ReactNode {
@@ -7,16 +7,13 @@ export function LicenseList(): ReactNode {
     <Scroll fullWidth>
       {licenses.map(({ license, terms, works }) => (
         <Section key={license} title={license}>
-          <Card>
-            {works.map(({ name, copyright }) => (
-              <Line key={name} label={name} detail={copyright} />
-            ))}
-            <CardBody>
-              <Text type="small" color="secondary">
-                {terms}
-              </Text>
-            </CardBody>
-          </Card>
+          <UnfoldingCard
+            items={works}
+            render={({ name, copyright }) => <Line key={name} label={name} detail={copyright} />}
+          />
+          <Text type="small" color="secondary">
+            {terms}
+          </Text>
         </Section>
       ))}
     </Scroll>
