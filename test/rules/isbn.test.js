@@ -2,6 +2,7 @@ import {
   formatIsbn,
   isShopBarcode,
   parseIsbn,
+  splitTrailingCode,
   splitTrailingIsbn,
   toIsbn10,
 } from '@bookcubby/rules';
@@ -77,4 +78,12 @@ test.each([
   ['Fahrenheit 451', null],
 ])('a hand scanner’s code is parted from the typing in %j', (text, parts) => {
   expect(splitTrailingIsbn(text)).toEqual(parts);
+});
+
+test.each([
+  ['Book 29780064400558', { typed: 'Book 2', code: '9780064400558' }],
+  ['Holes078073003501', { typed: 'Holes', code: '078073003501' }],
+  ['1984', null],
+])('any barcode is parted from what was typed before it: %s', (text, parts) => {
+  expect(splitTrailingCode(text)).toEqual(parts);
 });

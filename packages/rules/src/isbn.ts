@@ -75,3 +75,11 @@ export function splitTrailingIsbn(text: string): { typed: string; code: string }
   }
   return null;
 }
+
+/** The same for any barcode, so that a store's does not end up in a title. */
+export function splitTrailingCode(text: string): ReturnType<typeof splitTrailingIsbn> {
+  const other = /\d{12,}$/.exec(text);
+  return (
+    splitTrailingIsbn(text) ?? (other && { typed: text.slice(0, other.index), code: other[0] })
+  );
+}

@@ -33,7 +33,9 @@ export function useCirculation(): CirculationLists {
 }
 
 export function useLoansOfBook(bookId: string, status: 'Open' | 'Lost'): LoanDetails[] {
-  return useCurrentLoans().filter(({ loan, book }) => book.id === bookId && loan.status === status);
+  // The look-up gives a new list each time, so it is the loans as a whole that are watched.
+  useCurrentLoans();
+  return useStore().library.loansOfBook(bookId, status);
 }
 
 export function useOpenLoansOf(studentId: string | null): LoanDetails[] {

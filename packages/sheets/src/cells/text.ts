@@ -1,4 +1,4 @@
-import { tidy } from '@bookcubby/records';
+import { tidy, wholeCharacters } from '@bookcubby/records';
 import type { Warn } from '../sheet';
 
 const PLACEHOLDER =
@@ -40,10 +40,7 @@ export function unguardText(cell: string): string {
 
 /** The start of a text, never ending in half of an emoji. */
 export function cut(text: string, length: number): string {
-  return text
-    .slice(0, length)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trimEnd();
+  return wholeCharacters(text.slice(0, length)).trimEnd();
 }
 
 export function fit(text: string, limit: number, what: string, warn: Warn): string {

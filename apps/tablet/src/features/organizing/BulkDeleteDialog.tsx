@@ -1,5 +1,5 @@
 import type { Book } from '@bookcubby/records';
-import { counted, listed, quoted } from '@bookcubby/rules';
+import { counted, groupBy, listed, quoted } from '@bookcubby/rules';
 import { whyBookStays } from '@bookcubby/store';
 import type { ReactNode } from 'react';
 import { ConfirmDialog, MessageDialog } from '@/components';
@@ -24,9 +24,9 @@ interface Props {
 
 export function BulkDeleteDialog({ books, hiddenCount, onClose }: Props): ReactNode {
   const store = useStore();
-  const isKept = (book: Book): boolean => whyBookStays(store.library, book.id) !== null;
-  const going = books.filter((book) => !isKept(book));
-  const keptNote = whyKept(books.filter(isKept));
+  const byFate = groupBy(books, ({ id }) => (whyBookStays(store.library, id) ? 'kept' : 'going'));
+  const going = byFate.get('going') ?? [];
+  const keptNote = whyKept(byFate.get('kept') ?? []);
   const hiddenNote = hiddenCount
     ? `Your search or filters hide ${counted(hiddenCount, 'selected book')}. `
     : '';

@@ -1,8 +1,6 @@
-import { splitTrailingIsbn } from '@bookcubby/rules';
+import { splitTrailingCode } from '@bookcubby/rules';
 import type { ReactNode } from 'react';
 import { ReturnKeyContext } from '@/components';
-
-const OTHER_BARCODE = /\d{12,}$/;
 
 interface Props {
   onCode: (code: string) => void;
@@ -12,10 +10,9 @@ interface Props {
 /** A hand scanner types into whichever field has the focus. Here its codes are taken back out. */
 export function HandScannerZone({ onCode, children }: Props): ReactNode {
   function takeCode(text: string): string | null {
-    const code = splitTrailingIsbn(text)?.code ?? OTHER_BARCODE.exec(text)?.[0];
-    if (!code) return null;
-    onCode(code);
-    return text.slice(0, -code.length);
+    const parts = splitTrailingCode(text);
+    if (parts) onCode(parts.code);
+    return parts && parts.typed;
   }
   return <ReturnKeyContext value={takeCode}>{children}</ReturnKeyContext>;
 }
